@@ -1,0 +1,46 @@
+import { subtractQuantities } from '../quantities.js';
+
+export function queryCountLines(stockTakeIdOrIds) {
+  return { table: 'countLines', where: { stockTakeId: stockTakeIdOrIds } };
+}
+
+export function queryLevelsAt(locationId) {
+  return { table: 'stockLevels', where: { locationId } };
+}
+
+/**
+ * Returns the ids of the items that an open take covers and nobody has counted.
+ * A retired item is covered only while the location has some.
+ */
+export function listUncountedItemIds(rows, take) {
+  if (take.kind === 'spot' || take.status !== 'open') {
+    return [];
+  }
+  return rows
+    .select(queryLevelsAt(take.locationId))
+    .filter(
+      level => level.quantity > 0 || rows.get('items', level.itemId).active,
+    )
+    .map(level => level.itemId)
+    .filter(
+      itemId => !rows.get('countLines', { stockTakeId: take.id, itemId }),
+    );
+}
+
+export function getVariance(line) {
+  return subtractQuantities(line.counted, line.expected);
+}
+
+/** Whether people counted the line without seeing each other's figures. */
+export function hasCountConflict(line) {
+  return line.counts.length > 1;
+}
+
+/** Whether a desk figure changed the level after the line was counted. */
+export function needsRecount(rows, take, line) {
+  const level = rows.get('stockLevels', {
+    locationId: take.locationId,
+    itemId: line.itemId,
+  });
+  return Boolean(level?.importedAt) && level.importedAt > line.countedAt;
+}

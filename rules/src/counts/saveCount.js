@@ -1,0 +1,134 @@
+import { z } from 'zod';
+import { describeItemQuantity } from '../commands/descriptions.js';
+import { idSchema, itemIdSchema } from '../commands/fields.js';
+import { refuseAlreadySaved, requireRow } from '../commands/guards.js';
+import { deriveId } from '../commands/ids.js';
+import { quantitySchema, requireQuantityFitsUnit } from '../quantities.js';
+import { AREA_ROLES } from '../roles.js';
+import { queryByIds } from '../rows/queries.js';
+import { listLevelQueries } from '../stock/changeLevel.js';
+import { getQuantityAt } from '../stock/ledger.js';
+import { compareTimes } from '../time.js';
+import {
+  getTakeLocationName,
+  getTakeOrderingKey,
+  requireOpenTake,
+} from './stockTakes.js';
+
+/**
+ * A new count replaces the figure that its author saw. With none named, it
+ * replaces only their own earlier figure.
+ */
+function listSurvivingCounts(line, { replaces }, user) {
+  if (!line || replaces === line.id) {
+    return [];
+  }
+  return line.counts.filter(count =>
+    replaces ? count.id !== replaces : count.countedBy !== user.id,
+  );
+}
+
+function buildLine(rows, take, itemId, counts) {
+  const latest = counts[counts.length - 1];
+  return {
+    ...latest,
+    // A conflict has its own id, so `replaces` proves that all of it was seen.
+    id:
+      counts.length === 1
+        ? latest.id
+        : deriveId(...counts.map(count => count.id)),
+    stockTakeId: take.id,
+    itemId,
+    expected: getQuantityAt(rows, {
+      locationId: take.locationId,
+      itemId,
+      at: latest.countedAt,
+    }),
+    counts,
+    outcome: null,
+    settledAt: null,
+  };
+}
+
+export const saveCount = {
+  route: { method: 'POST', path: '/count-lines' },
+  table: 'countLines',
+  roles: AREA_ROLES.counts,
+  schema: z.object({
+    id: idSchema,
+    stockTakeId: idSchema,
+    itemId: itemIdSchema,
+    counted: quantitySchema.nullable().describe('Null clears the count.'),
+    replaces: idSchema
+      .nullish()
+      .describe('The id of the line, or of the count, that the user saw.'),
+    sameTimeAs: idSchema
+      .nullish()
+      .describe(
+        'When settling a conflict: the count whose time this one takes.',
+      ),
+  }),
+
+  listQueries(rows, { stockTakeId, itemId }, { at }) {
+    const queries = [
+      queryByIds('stockTakes', stockTakeId),
+      queryByIds('items', itemId),
+      { table: 'countLines', where: { itemId, stockTakeId } },
+    ];
+    const take = rows.get('stockTakes', stockTakeId);
+    if (!take) {
+      return queries;
+    }
+    const counts =
+      rows.get('countLines', { stockTakeId, itemId })?.counts ?? [];
+    const [since] = [at, ...counts.map(count => count.countedAt)].sort();
+    return [
+      ...queries,
+      ...listLevelQueries({
+        locationIds: [take.locationId],
+        itemIds: [itemId],
+        since,
+      }),
+    ];
+  },
+
+  applyRule(rows, args, { user, at }) {
+    const { id, stockTakeId, itemId, counted } = args;
+    const take = requireOpenTake(rows, stockTakeId);
+    const item = requireRow(rows, 'items', itemId);
+    const previousLine = rows.get('countLines', { stockTakeId, itemId });
+    const previousCounts = previousLine?.counts ?? [];
+    if (previousCounts.some(count => count.id === id)) {
+      refuseAlreadySaved();
+    }
+
+    const counts = listSurvivingCounts(previousLine, args, user);
+    if (counted !== null) {
+      requireQuantityFitsUnit('counted', counted, item);
+      const countedAt =
+        previousCounts.find(count => count.id === args.sameTimeAs)?.countedAt ??
+        at;
+      counts.push({ id, counted, countedBy: user.id, countedAt });
+      counts.sort((a, b) => compareTimes(a.countedAt, b.countedAt));
+    }
+    if (counts.length === 0) {
+      rows.remove('countLines', { stockTakeId, itemId });
+      return { stockTakeId, itemId, counted };
+    }
+    const line = buildLine(rows, take, itemId, counts);
+    rows.put('countLines', line);
+    return line;
+  },
+
+  listOrderingKeys(_rows, { stockTakeId }) {
+    return [getTakeOrderingKey(stockTakeId)];
+  },
+
+  describeChange(rows, { stockTakeId, itemId, counted }) {
+    const item = rows.get('items', itemId);
+    const locationName = getTakeLocationName(rows, stockTakeId);
+    return counted === null
+      ? `Clear the count of ${item.name} at ${locationName}`
+      : `Count ${describeItemQuantity(item, counted)} at ${locationName}`;
+  },
+};
