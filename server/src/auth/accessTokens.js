@@ -1,0 +1,49 @@
+import { computeSha256 } from './hash.js';
+
+const FIND_USER_SQL = `
+  SELECT
+    json_build_object(
+      'id', users.id,
+      'displayName', users.display_name,
+      'role', users.role,
+      'vanId', users.van_id,
+      'temporaryVanId', users.temporary_van_id,
+      'temporaryVanDate', users.temporary_van_date,
+      'active', users.active
+    ) AS "user",
+    json_build_object(
+      'id', companies.id,
+      'name', companies.name,
+      'timeZone', companies.time_zone
+    ) AS company
+  FROM oauth_records AS token
+  JOIN users ON users.auth_subject = token.auth_subject
+  JOIN companies ON companies.id = users.company_id
+  WHERE token.id_hash = $1
+    AND token.model = 'AccessToken'
+    AND token.expires_at > now()
+    AND users.active`;
+
+/**
+ * Resolves a bearer token to `{ user, company }`. Returns null if the token is
+ * unknown, expired or revoked, or its user is deactivated.
+ */
+export async function findUserByAccessToken(pool, token) {
+  const { rows } = await pool.query({
+    name: 'find-user-by-access-token',
+    text: FIND_USER_SQL,
+    values: [computeSha256(token)],
+  });
+  return rows[0] ?? null;
+}
+
+/** Invalidates every grant, token and mailed code of the user `authSubject`. */
+export async function revokeUserSessions(client, authSubject) {
+  await client.query('DELETE FROM oauth_records WHERE auth_subject = $1', [
+    authSubject,
+  ]);
+  await client.query(
+    'UPDATE sign_in_codes SET auth_subject = NULL WHERE auth_subject = $1',
+    [authSubject],
+  );
+}
