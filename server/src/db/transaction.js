@@ -1,0 +1,30 @@
+/**
+ * Runs `work(client)` in the transaction that `beginSql` starts, and commits
+ * unless it throws.
+ */
+export async function runTransaction(pool, beginSql, work) {
+  const client = await pool.connect();
+  let connectionError;
+  try {
+    await client.query(beginSql);
+    const result = await work(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(rollbackError => {
+      connectionError = rollbackError;
+    });
+    throw error;
+  } finally {
+    client.release(connectionError);
+  }
+}
+
+/** Runs `work(client)` with every query reading the same snapshot. */
+export function runSnapshotRead(pool, work) {
+  return runTransaction(
+    pool,
+    'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
+    work,
+  );
+}
