@@ -1,0 +1,9 @@
+export { default as CataloguePicture } from './catalogue.svg';
+export { default as LoadVanPicture } from './loadVan.svg';
+export { default as ReordersPicture } from './reorders.svg';
+export { default as RequestsPicture } from './requests.svg';
+export { default as SpotCountPicture } from './spotCount.svg';
+export { default as StockTakePicture } from './stockTake.svg';
+export { default as ToolsPicture } from './tools.svg';
+export { default as UsePartPicture } from './usePart.svg';
+export { default as VanCheckPicture } from './vanCheck.svg';

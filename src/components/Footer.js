@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  colors,
+  contentColumn,
+  radii,
+  shadows,
+  spacing,
+} from '../theme/tokens.js';
+import { Button } from './Button.js';
+import { ButtonRow } from './ButtonRow.js';
+import { Notice } from './Notice.js';
+
+/**
+ * The fixed bar under a screen's content. `primary` (right, navy) and
+ * `secondary` (left, outlined) are Button props; either may be omitted.
+ */
+export function Footer({ primary, secondary, error, children }) {
+  return (
+    <View style={styles.footer}>
+      <View style={styles.content}>
+        {error ? <Notice tone="danger" message={error} /> : null}
+        {children}
+        <ButtonRow>
+          {secondary && <Button variant="outlined" {...secondary} />}
+          {primary && <Button {...primary} />}
+        </ButtonRow>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.page,
+    boxShadow: shadows.footer,
+  },
+  content: {
+    ...contentColumn,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

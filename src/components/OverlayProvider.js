@@ -1,0 +1,14 @@
+import { StatusBar } from 'react-native';
+import { ModalQueueProvider } from './ModalQueue.js';
+import { ToastHost } from './Toast.js';
+
+/** Hosts dialogs and toasts. Render it once, inside the SafeAreaProvider. */
+export function OverlayProvider({ children }) {
+  return (
+    <ModalQueueProvider>
+      <StatusBar barStyle="light-content" />
+      {children}
+      <ToastHost />
+    </ModalQueueProvider>
+  );
+}

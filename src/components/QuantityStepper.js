@@ -1,0 +1,170 @@
+import {
+  Pressable,
+  StyleSheet,
+  TextInput,
+  View,
+  useWindowDimensions,
+} from 'react-native';
+import { isDecimalUnit } from '@brimful/rules';
+import { AddIcon, SubtractIcon } from '../theme/icons.js';
+import {
+  colors,
+  maxFontScales,
+  radii,
+  sizes,
+  spacing,
+  tones,
+  typography,
+} from '../theme/tokens.js';
+import { Icon } from './Icon.js';
+import { useQuantityInput } from './useQuantityInput.js';
+
+const DIGIT_WIDTH = 11;
+const MIN_INPUT_WIDTH = 56;
+const MAX_INPUT_WIDTH = 120;
+
+function StepButton({ icon, label, color, disabled, onDark, onPress }) {
+  const pressedStyle = onDark ? styles.pressedOnDark : styles.pressed;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.step,
+        onDark && styles.stepOnDark,
+        pressed && pressedStyle,
+      ]}
+    >
+      <View style={disabled && styles.disabled}>
+        <Icon icon={icon} color={color} />
+      </View>
+    </Pressable>
+  );
+}
+
+/**
+ * Minus, a text input and plus. Screens use it through QuantityField or
+ * StepperRow, which show its errors.
+ *
+ * @param {string} props.value The text as typed; '' is blank, which is not 0.
+ * @param {(text: string) => void} props.onChangeText Each keystroke and step.
+ * @param {(quantity: number|null) => void} [props.onCommit] Each step, and the
+ *   end of typing (blur, Enter or unmount). Never called for invalid text.
+ */
+export function QuantityStepper({
+  label,
+  value,
+  unit,
+  onChangeText,
+  onCommit,
+  onSubmit,
+  invalid = false,
+  readOnly = false,
+  ...inputProps
+}) {
+  const input = useQuantityInput({ value, unit, onChangeText, onCommit });
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    maxFontScales.bar,
+  );
+  const textWidth = value.length * DIGIT_WIDTH * fontScale + spacing.md;
+  const width = Math.min(MAX_INPUT_WIDTH, Math.max(MIN_INPUT_WIDTH, textWidth));
+  const isInvalid = invalid || input.error !== null;
+  const isFilled = input.quantity !== null && !isInvalid && !readOnly;
+  const color = isFilled ? colors.textOnDark : colors.navy;
+
+  function handleSubmit() {
+    input.commitText();
+    onSubmit?.();
+  }
+
+  return (
+    <View
+      style={[
+        styles.stepper,
+        isFilled && styles.filled,
+        isInvalid && styles.invalid,
+        readOnly && styles.readOnly,
+      ]}
+    >
+      {!readOnly && (
+        <StepButton
+          icon={SubtractIcon}
+          label={`Decrease ${label}`}
+          color={color}
+          onDark={isFilled}
+          disabled={!input.canDecrease}
+          onPress={input.decreaseQuantity}
+        />
+      )}
+      <TextInput
+        aria-label={label}
+        aria-invalid={isInvalid}
+        value={value}
+        readOnly={readOnly}
+        onChangeText={input.changeText}
+        onBlur={input.commitText}
+        onSubmitEditing={handleSubmit}
+        inputMode={isDecimalUnit(unit) ? 'decimal' : 'numeric'}
+        enterKeyHint="done"
+        autoComplete="off"
+        selectTextOnFocus
+        cursorColor={color}
+        selectionColor={colors.amber}
+        maxFontSizeMultiplier={maxFontScales.bar}
+        style={[styles.input, { width, color }]}
+        {...inputProps}
+      />
+      {!readOnly && (
+        <StepButton
+          icon={AddIcon}
+          label={`Increase ${label}`}
+          color={color}
+          onDark={isFilled}
+          disabled={!input.canIncrease}
+          onPress={input.increaseQuantity}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    borderWidth: sizes.border,
+    borderColor: colors.controlBorder,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  filled: { borderColor: colors.slateDark, backgroundColor: colors.slate },
+  invalid: {
+    borderColor: colors.danger,
+    backgroundColor: tones.danger.background,
+  },
+  readOnly: {
+    borderColor: colors.divider,
+    backgroundColor: colors.surfaceMuted,
+  },
+  input: {
+    minHeight: sizes.touchTarget,
+    padding: 0,
+    fontSize: typography.heading.fontSize,
+    fontWeight: typography.heading.fontWeight,
+    textAlign: 'center',
+  },
+  step: {
+    width: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceTint,
+  },
+  stepOnDark: { backgroundColor: colors.slateDark },
+  pressed: { backgroundColor: colors.pressed },
+  pressedOnDark: { backgroundColor: colors.navy },
+  disabled: { opacity: 0.35 },
+});

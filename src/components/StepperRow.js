@@ -1,0 +1,168 @@
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { parseTypedQuantity } from '@brimful/rules';
+import { CheckIcon } from '../theme/icons.js';
+import { colors, radii, sizes, spacing, tones } from '../theme/tokens.js';
+import { CheckMark } from './CheckMark.js';
+import { FieldError } from './Field.js';
+import { Icon } from './Icon.js';
+import { QuantityStepper } from './QuantityStepper.js';
+import { Text } from './Text.js';
+
+const MIN_DETAILS_WIDTH = 92;
+
+function TickStrip({ label, ticked, onPress }) {
+  const stripStyle = [styles.strip, ticked && styles.tickedStrip];
+  if (!onPress) {
+    return (
+      <View style={[stripStyle, styles.indicatorStrip]}>
+        {ticked && (
+          <Icon
+            icon={CheckIcon}
+            color={tones.success.foreground}
+            size={sizes.iconSmall}
+            strokeWidth={3.5}
+          />
+        )}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={ticked}
+      onPress={onPress}
+      style={({ pressed }) => [stripStyle, pressed && styles.pressed]}
+    >
+      <CheckMark checked={ticked} />
+    </Pressable>
+  );
+}
+
+/**
+ * A line of a count, check or load. With `onToggleTick` the strip is a
+ * checkbox; without, it only shows `ticked`, which defaults to whether the row
+ * holds a quantity. `children` (tags, an unsent mark) go under `detail`. Other
+ * props, including `ref`, go to the QuantityStepper.
+ */
+export function StepperRow({
+  title,
+  subtitle,
+  detail,
+  value,
+  unit,
+  error,
+  ticked,
+  onToggleTick,
+  highlighted = false,
+  readOnly = false,
+  children,
+  ...stepperProps
+}) {
+  const { fontScale } = useWindowDimensions();
+  const parsed = parseTypedQuantity(value, unit);
+  const message = parsed.error ?? error;
+  return (
+    <View style={[styles.row, highlighted && styles.highlighted]}>
+      <TickStrip
+        label={title}
+        ticked={ticked ?? parsed.quantity !== null}
+        onPress={readOnly ? undefined : onToggleTick}
+      />
+      <View style={styles.body}>
+        <Text variant="bodyStrong">{title}</Text>
+        <View style={styles.columns}>
+          <View
+            style={[
+              styles.details,
+              { flexBasis: MIN_DETAILS_WIDTH * fontScale },
+            ]}
+          >
+            {subtitle ? (
+              <Text variant="detail" muted>
+                {subtitle}
+              </Text>
+            ) : null}
+            {detail ? <Text variant="label">{detail}</Text> : null}
+            {children}
+          </View>
+          <View style={styles.quantity}>
+            <QuantityStepper
+              label={`Quantity of ${title}`}
+              value={value}
+              unit={unit}
+              invalid={Boolean(message)}
+              readOnly={readOnly}
+              {...stepperProps}
+            />
+            <Text variant="caption" muted>
+              {unit}
+            </Text>
+          </View>
+        </View>
+        <FieldError message={message} />
+      </View>
+    </View>
+  );
+}
+
+/** The grey column header above StepperRows. */
+export function StepperRowHeader({
+  itemLabel = 'Item',
+  quantityLabel = 'Quantity',
+}) {
+  return (
+    <View style={styles.header}>
+      <Text variant="captionStrong" muted>
+        {itemLabel}
+      </Text>
+      <Text variant="captionStrong" muted>
+        {quantityLabel}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    borderWidth: sizes.border,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  highlighted: {
+    borderColor: tones.warning.foreground,
+    backgroundColor: tones.warning.background,
+  },
+  strip: {
+    width: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceTint,
+  },
+  indicatorStrip: { width: spacing.xxl },
+  tickedStrip: { backgroundColor: tones.success.background },
+  pressed: { backgroundColor: colors.pressed },
+  body: {
+    flex: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  details: { flexGrow: 1, gap: spacing.xxs },
+  quantity: { alignItems: 'center', marginLeft: 'auto' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceMuted,
+  },
+});

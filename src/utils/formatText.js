@@ -1,0 +1,15 @@
+import { formatQuantity } from '@brimful/rules';
+
+/** Formats `count` with its noun: "1 item", "1,200 items". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return formatQuantity(count, count === 1 ? singular : plural);
+}
+
+/** Returns the first letters of the first and last words of `name`. */
+export function getInitials(name) {
+  const [firstWord, ...otherWords] = name.trim().split(/\s+/);
+  return [firstWord, ...otherWords.slice(-1)]
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}
