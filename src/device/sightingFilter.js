@@ -5,15 +5,12 @@ export const ABSENCE_TIMEOUT_MS = 800;
  * Reduces per-frame reads to one report per sighting. A sighting is reported at
  * its `requiredReadCount`th read, and ends after ABSENCE_TIMEOUT_MS without one.
  */
-export function createSightingFilter({
-  requiredReadCount = 1,
-  getTime = Date.now,
-} = {}) {
+export function createSightingFilter({ requiredReadCount = 1 } = {}) {
   const sightingsByCode = new Map();
 
   /** Takes one frame's codes, and returns those to act on. */
   function filterCodes(codes) {
-    const now = getTime();
+    const now = Date.now();
     for (const [code, { lastReadAt }] of sightingsByCode) {
       if (now - lastReadAt >= ABSENCE_TIMEOUT_MS) {
         sightingsByCode.delete(code);
@@ -34,7 +31,7 @@ export function createSightingFilter({
   /** Call when a paused camera resumes, so a label still in view is not reported again. */
   function extendSightings() {
     for (const sighting of sightingsByCode.values()) {
-      sighting.lastReadAt = getTime();
+      sighting.lastReadAt = Date.now();
     }
   }
 

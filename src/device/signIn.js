@@ -43,9 +43,11 @@ export function createSignIn({ appAuth, serverUrl, redirectUrl }) {
   /** Resolves to `{ status: 'authorized', tokens }`, or status 'cancelled' or 'failed'. */
   async function authorize() {
     try {
-      // On a shared phone, the browser must not remember the previous user.
       const { accessToken, refreshToken } = await appAuth.authorize({
         ...config,
+        // A nonce is for ID tokens; the server rejects one without the openid scope.
+        useNonce: false,
+        // On a shared phone, the browser must not remember the previous user.
         additionalParameters: { prompt: 'login' },
         iosPrefersEphemeralSession: true,
         androidPrefersEphemeralSession: true,
