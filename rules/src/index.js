@@ -17,6 +17,7 @@ export {
 export * from './roles.js';
 export * from './rows/RowOverlay.js';
 export * from './rows/RowStore.js';
+export * from './rows/feeds.js';
 export * from './rows/queries.js';
 export * from './rows/tables.js';
 export * from './rows/visibility.js';
