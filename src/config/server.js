@@ -1,5 +1,5 @@
 /** The API that `npm run dev` starts. */
-const DEV_SERVER_URL = 'http://127.0.0.1:4000';
+export const DEV_SERVER_URL = 'http://127.0.0.1:4000';
 
 // Babel inlines this variable. metro.config.cjs requires it in a release build.
 const configuredUrl = process.env.BRIMFUL_SERVER_URL || DEV_SERVER_URL;
