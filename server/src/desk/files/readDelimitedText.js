@@ -1,0 +1,67 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { ImportRefusal, refuseFile } from './ImportRefusal.js';
+import {
+  HEADING_SEARCH_ROW_COUNT,
+  requireRowCountWithinLimit,
+} from './limits.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const LINE_FEED = 0x0a;
+
+function countLines(buffer) {
+  let lineCount = 0;
+  let index = buffer.indexOf(LINE_FEED);
+  while (index !== -1) {
+    lineCount += 1;
+    index = buffer.indexOf(LINE_FEED, index + 1);
+  }
+  return lineCount;
+}
+
+function decodeText(buffer) {
+  const encoding = chardet.detect(buffer);
+  if (!iconv.encodingExists(encoding)) {
+    refuseFile('The file is not a CSV, .xlsx or .xls file.');
+  }
+  return iconv.decode(buffer, encoding).replace(/\r*\n|\r/g, '\n');
+}
+
+function parseRows(text, delimiter) {
+  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
+  // A quoted cell that is never closed would absorb the rows after it.
+  if (errors.length > 0) {
+    throw new ImportRefusal({
+      detail: 'The file cannot be read as CSV. Nothing was imported.',
+      problems: [
+        {
+          row: errors[0].row + 1,
+          column: null,
+          message:
+            'A cell starts with a quotation mark that is not closed. Inside a quoted cell, write an inch mark twice ("").',
+        },
+      ],
+    });
+  }
+  return data;
+}
+
+/** Returns one candidate Sheet for each delimiter that the text might use. */
+export function readDelimitedText(buffer) {
+  // Checked on the bytes, because detecting the encoding is slow on a huge file.
+  requireRowCountWithinLimit(countLines(buffer) - HEADING_SEARCH_ROW_COUNT);
+  const text = decodeText(buffer);
+  return DELIMITERS.map(delimiter => ({
+    name: null,
+    delimiter,
+    merges: [],
+    leadingRows: Papa.parse(text, {
+      delimiter,
+      newline: '\n',
+      preview: HEADING_SEARCH_ROW_COUNT,
+      fastMode: false,
+    }).data,
+    readRows: () => parseRows(text, delimiter),
+  }));
+}

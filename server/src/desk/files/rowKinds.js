@@ -1,0 +1,47 @@
+import { getCellText } from './cells.js';
+import { isNumberText } from './numbers.js';
+
+const TOTAL_LABEL =
+  /^((grand |report |sub[- ]?)?totals?( .*)?|.+ total|sum):?$/i;
+const FOOTER =
+  /^(page \d|end of |printed\b|generated\b|exported\b|\(?[\d,]+ (rows?|records?|items?)\b|[^:]+: |[-=_*]{3,}$)/i;
+const COMMENT = /^# /;
+const MIN_SENTENCE_WORD_COUNT = 4;
+
+// Values of a desk system's Type column for lines that are not stock.
+const NON_STOCK_TYPE = /^(service|non-? ?(inventory|stock)|category|bundle)$/i;
+
+/** Whether the row is a total, footer or note, as printed reports have. */
+export function isAnnotationRow(row) {
+  const labelIndex = row.findIndex(getCellText);
+  const label = getCellText(row[labelIndex]);
+  const otherCells = row.slice(labelIndex + 1);
+  if (TOTAL_LABEL.test(label)) {
+    return hasOnlyNumbers(otherCells);
+  }
+  if (COMMENT.test(label)) {
+    return true;
+  }
+  return (
+    !otherCells.some(getCellText) &&
+    (FOOTER.test(label) || label.split(' ').length >= MIN_SENTENCE_WORD_COUNT)
+  );
+}
+
+export function hasOnlyNumbers(cells) {
+  return cells.map(getCellText).filter(Boolean).every(isNumberText);
+}
+
+export function isNonStockRow(row) {
+  return row.some(cell => NON_STOCK_TYPE.test(getCellText(cell)));
+}
+
+/** Returns a predicate for rows that repeat any of `pageHeaderRows`. */
+export function createPageHeaderTest(pageHeaderRows) {
+  const getFirstText = row => getCellText(row.find(getCellText));
+  const joinTexts = row => row.map(getCellText).filter(Boolean).join('\n');
+  const firstTexts = new Set(pageHeaderRows.map(getFirstText));
+  const joinedTexts = new Set(pageHeaderRows.map(joinTexts));
+  return row =>
+    firstTexts.has(getFirstText(row)) && joinedTexts.has(joinTexts(row));
+}
