@@ -192,7 +192,7 @@ CREATE TABLE van_events (
   FOREIGN KEY (company_id, user_id) REFERENCES users,
   FOREIGN KEY (company_id, from_location_id) REFERENCES locations,
   FOREIGN KEY (company_id, to_location_id) REFERENCES locations,
-  FOREIGN KEY (company_id, corrects_id) REFERENCES van_events DEFERRABLE INITIALLY DEFERRED
+  FOREIGN KEY (company_id, corrects_id) REFERENCES van_events DEFERRABLE
 );
 CREATE INDEX van_events_van ON van_events (van_id, company_id, at);
 CREATE INDEX van_events_pull ON van_events (company_id, version, id) WHERE version > 0;
@@ -310,7 +310,7 @@ CREATE TABLE tool_loans (
 );
 CREATE INDEX tool_loans_pull ON tool_loans (company_id, version, id) WHERE version > 0;
 
-ALTER TABLE tools ADD FOREIGN KEY (company_id, loan_id) REFERENCES tool_loans DEFERRABLE INITIALLY DEFERRED;
+ALTER TABLE tools ADD FOREIGN KEY (company_id, loan_id) REFERENCES tool_loans DEFERRABLE;
 
 CREATE TABLE tool_events (
   company_id uuid NOT NULL,

@@ -7,6 +7,11 @@ import {
 } from './schema.js';
 import { ParameterList, queryPrepared } from './statements.js';
 
+/**
+ * @typedef {object} ServerQuery A rules Query, with one more optional property.
+ * @property {Function} [buildConditions] `(parameters)`: further SQL conditions.
+ */
+
 function buildFieldCondition(parameters, table, field, valueOrValues) {
   const column = toSqlName(field);
   const sqlType = getSqlType(table, field);
@@ -19,14 +24,15 @@ function buildFieldCondition(parameters, table, field, valueOrValues) {
     : `${column} = ANY(${parameters.add(values, `${sqlType}[]`)})`;
 }
 
-/** Returns the SQL conditions of a rules Query, scoped to one company. */
+/** Returns the SQL conditions of a ServerQuery, scoped to one company. */
 export function buildQueryConditions(parameters, companyId, query) {
-  const { table, where = {}, since } = query;
+  const { table, where = {}, since, buildConditions } = query;
   const conditions = [
     `${getCompanyColumn(table)} = ${parameters.add(companyId, 'uuid')}`,
     ...Object.entries(where).map(([field, valueOrValues]) =>
       buildFieldCondition(parameters, table, field, valueOrValues),
     ),
+    ...(buildConditions?.(parameters) ?? []),
   ];
   if (since) {
     const { fields, retention } = STORED_TABLES[table];

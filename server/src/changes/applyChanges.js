@@ -1,0 +1,119 @@
+import { loadAndRunChange } from '@brimful/rules';
+import { runCompanyWrite } from '../db/companyWrite.js';
+import { isTransientDatabaseError } from '../db/errors.js';
+import { INTERNAL_PROBLEM } from '../http/problems.js';
+
+const LOCK_TIMEOUT_MS = 5000;
+
+const KEY_REUSED_PROBLEM = {
+  status: 422,
+  code: 'key_reused',
+  detail: 'This Idempotency-Key has already been used for a different change.',
+};
+
+/** Returns the `{ result }` or `{ problem }` that a receipt stores. */
+export function getReceiptOutcome({ status, body }) {
+  return status < 400 ? { result: body } : { problem: body };
+}
+
+async function fetchReceiptsById({ fetchRows }, user, parsedChanges) {
+  const ids = parsedChanges.flatMap(({ change }) => change?.id ?? []);
+  const [receipts] = await fetchRows([
+    { table: 'receipts', where: { userId: user.id, id: ids } },
+  ]);
+  return new Map(receipts.map(receipt => [receipt.id, receipt]));
+}
+
+async function applyNewChange(transaction, { change, fingerprint }, session) {
+  const { result, diff, problem } = await loadAndRunChange(
+    transaction.fetchRows,
+    change,
+    session,
+  );
+  const receipt = {
+    id: change.id,
+    userId: session.user.id,
+    fingerprint,
+    status: problem?.status ?? 200,
+    body: problem ?? result,
+  };
+  await transaction.writeDiff({
+    upserts: { ...diff?.upserts, receipts: [receipt] },
+    deletes: diff?.deletes,
+  });
+  return receipt;
+}
+
+/** Yields the outcome of each change, applying those that have no receipt. */
+async function* generateOutcomes(transaction, user, parsedChanges) {
+  const { company } = transaction;
+  const receiptsById = await fetchReceiptsById(
+    transaction,
+    user,
+    parsedChanges,
+  );
+  for (const [index, parsedChange] of parsedChanges.entries()) {
+    const { change, fingerprint, problem } = parsedChange;
+    if (problem) {
+      yield { problem };
+      continue;
+    }
+    const now = new Date(Date.parse(transaction.now) + index).toISOString();
+    const receipt =
+      receiptsById.get(change.id) ??
+      (await applyNewChange(transaction, parsedChange, { user, company, now }));
+    receiptsById.set(change.id, receipt);
+    yield receipt.fingerprint === fingerprint
+      ? getReceiptOutcome(receipt)
+      : { problem: KEY_REUSED_PROBLEM };
+  }
+}
+
+/**
+ * Applies ParsedChanges in order, in one transaction, and resolves to a
+ * `{ result }` or `{ problem }` for each.
+ *
+ * If a change throws, the ones before it are still committed, its outcome is a
+ * 500 problem, and the later ones have none. A transient database error rejects.
+ */
+export async function applyChanges(context, parsedChanges) {
+  if (parsedChanges.every(({ problem }) => problem)) {
+    return parsedChanges;
+  }
+  const { pool, user, company, log } = context;
+  const outcomes = [];
+  try {
+    await runCompanyWrite(
+      pool,
+      company.id,
+      async transaction => {
+        for await (const outcome of generateOutcomes(
+          transaction,
+          user,
+          parsedChanges,
+        )) {
+          outcomes.push(outcome);
+        }
+      },
+      { changeCount: parsedChanges.length, lockTimeoutMs: LOCK_TIMEOUT_MS },
+    );
+    return outcomes;
+  } catch (error) {
+    const failedIndex = outcomes.length;
+    if (
+      isTransientDatabaseError(error) ||
+      failedIndex === parsedChanges.length
+    ) {
+      throw error;
+    }
+    log.error(error, `Change at index ${failedIndex} failed`);
+    // The rollback undid the earlier changes too, so apply those again.
+    const earlierOutcomes = await applyChanges(
+      context,
+      parsedChanges.slice(0, failedIndex),
+    );
+    return earlierOutcomes.at(-1)?.problem === INTERNAL_PROBLEM
+      ? earlierOutcomes
+      : [...earlierOutcomes, { problem: INTERNAL_PROBLEM }];
+  }
+}
