@@ -47,7 +47,7 @@ export function BarChartCard({
     ? bars.map(bar => `${bar.label} ${formatQuantity(bar.value)}`).join(', ')
     : emptyMessage;
   return (
-    <Card onPress={onPress} accessibilityLabel={`${title}: ${summary}`}>
+    <Card onPress={onPress}>
       <CardHeader
         title={title}
         subtitle={subtitle}

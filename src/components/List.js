@@ -10,13 +10,13 @@ import { ListStatusContext } from './contexts.js';
 import { useRefreshControl } from './useRefreshControl.js';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput.js';
 
-const OFFLINE_MESSAGE = 'No signal. Showing what is saved on this phone.';
+const OFFLINE_MESSAGE = 'No signal. This may be out of date.';
 
 function getRowId(row) {
   return row.id;
 }
 
-function ListPlaceholder({ isLoading, error, retryAction, empty }) {
+function ListPlaceholder({ isLoading, isOffline, error, retryAction, empty }) {
   if (error) {
     return (
       <EmptyState
@@ -25,6 +25,16 @@ function ListPlaceholder({ isLoading, error, retryAction, empty }) {
         title="Couldn’t load this list"
         message={error}
         action={retryAction}
+      />
+    );
+  }
+  if (isLoading && isOffline) {
+    return (
+      <EmptyState
+        icon={OfflineIcon}
+        tone="neutral"
+        title="Waiting for signal"
+        message="This list will load when you are back in range."
       />
     );
   }
@@ -87,7 +97,8 @@ export function List(props) {
     onPress: () => onRetry(),
   };
   const hasErrorAboveRows = Boolean(error) && data.length > 0;
-  const hasHeader = isOffline || hasErrorAboveRows || header;
+  const mayBeStale = isOffline && !isLoading;
+  const hasHeader = mayBeStale || hasErrorAboveRows || header;
 
   return (
     <FlatList
@@ -104,7 +115,7 @@ export function List(props) {
       ListHeaderComponent={
         hasHeader ? (
           <View style={styles.header}>
-            {isOffline && <OfflineLine />}
+            {mayBeStale && <OfflineLine />}
             {hasErrorAboveRows && (
               <Notice tone="danger" message={error} action={retryAction} />
             )}
@@ -114,7 +125,8 @@ export function List(props) {
       }
       ListEmptyComponent={
         <ListPlaceholder
-          isLoading={isLoading && !isOffline}
+          isLoading={isLoading}
+          isOffline={isOffline}
           error={error}
           retryAction={retryAction}
           empty={empty}

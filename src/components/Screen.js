@@ -5,6 +5,7 @@ import { colors } from '../theme/tokens.js';
 import { DemoBanner } from './DemoBanner.js';
 import { BrandBar, TitleBar } from './ScreenHeader.js';
 import { ScrollArea } from './ScrollArea.js';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible.js';
 import { TabBarContext } from './contexts.js';
 
 /** Safe areas, keyboard avoidance and the Demo banner around a whole page. */
@@ -48,11 +49,13 @@ export function Screen({
   contentStyle,
   children,
 }) {
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <ScreenFrame>
       {header ?? (
         <>
-          <BrandBar />
+          {/* With the keyboard up, a small phone needs the height for its content. */}
+          {!isKeyboardVisible && <BrandBar />}
           <TitleBar title={title} onBack={onBack} action={action} />
         </>
       )}
