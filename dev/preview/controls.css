@@ -172,7 +172,7 @@
 }
 
 .calendar {
-  width: 100%;
+  margin: 16px 16px 0;
   min-height: 48px;
   padding: 0 12px;
   border: 1px solid var(--muted);
@@ -203,8 +203,13 @@
   width: var(--screen-width);
   height: var(--camera-controls-height);
   overflow: visible;
-  background: #e6ebf0;
+  background: none;
   pointer-events: auto;
+
+  :is(button, .button) {
+    padding-inline: 8px;
+    font-size: 13px;
+  }
 
   form {
     display: contents;

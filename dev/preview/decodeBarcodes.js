@@ -11,19 +11,22 @@ const CODE_TYPES = {
   ITF: 'itf',
   QRCode: 'qr',
   UPCA: 'ean-13',
-  UPCE: 'ean-13',
+  UPCE: 'upc-e',
 };
 
 // The default location is a CDN.
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
+
+function convertResult({ format, text, extra }) {
+  // ZXing expands every UPC to 13 digits; a phone reports UPC-E as printed.
+  const value = format === 'UPCE' ? JSON.parse(extra).UPCE : text;
+  return { type: CODE_TYPES[format], value };
+}
 
 /** Resolves to the `{ type, value }` labels in `image`, a Blob or ImageData. */
 export async function decodeBarcodes(image) {
   const results = await readBarcodes(image, {
     formats: Object.keys(CODE_TYPES),
   });
-  return results.map(({ format, text }) => ({
-    type: CODE_TYPES[format],
-    value: text,
-  }));
+  return results.filter(result => result.isValid).map(convertResult);
 }

@@ -28,6 +28,12 @@ export function createDateTimePickerStandIn(phone, { Calendar = View }) {
     }
   }
 
+  async function dismiss() {
+    if (phone.getPrompt()) {
+      phone.answerPrompt(null);
+    }
+  }
+
   function DateTimePicker(props) {
     function handleSelectDay(day) {
       // iOS reports only a change, so tapping the selected day does nothing.
@@ -46,5 +52,5 @@ export function createDateTimePickerStandIn(phone, { Calendar = View }) {
     );
   }
 
-  return { default: DateTimePicker, DateTimePickerAndroid: { open } };
+  return { default: DateTimePicker, DateTimePickerAndroid: { open, dismiss } };
 }
