@@ -7,8 +7,16 @@ import { runCompanyWrite } from '../db/companyWrite.js';
  * they are assigned under its lock, so no movement appears behind a cursor.
  */
 
-/** True of the movements that the desk must post: those no import made. */
+/** True of the movements that no import made. */
 export const IS_OWN_MOVEMENT_SQL = `movements.reason NOT IN ('import', 'import_balance')`;
+
+/** True of the movements that the desk must post. A count that agreed is not one. */
+export const IS_POSTABLE_SQL = `${IS_OWN_MOVEMENT_SQL} AND movements.delta <> 0`;
+
+/** Selects the id of the last postable movement of company `$1`, or 0. */
+export const LATEST_CURSOR_SQL = `
+  SELECT coalesce(max(id), 0) AS cursor FROM movements
+  WHERE company_id = $1 AND ${IS_POSTABLE_SQL}`;
 
 const CURSOR_MESSAGE = 'The cursor must be a Movement ID, or 0.';
 
@@ -29,20 +37,15 @@ export async function fetchPostedCursor(database, companyId) {
   return rows[0].cursor;
 }
 
-/** Resolves to the id of the last movement for the desk to post, or 0. */
 export async function fetchLatestCursor(database, companyId) {
-  const { rows } = await database.query(
-    `SELECT coalesce(max(id), 0) AS cursor FROM movements
-     WHERE company_id = $1 AND ${IS_OWN_MOVEMENT_SQL} AND delta <> 0`,
-    [companyId],
-  );
+  const { rows } = await database.query(LATEST_CURSOR_SQL, [companyId]);
   return rows[0].cursor;
 }
 
 async function requireExportedCursor(client, companyId, cursor) {
   const { rowCount } = await client.query(
     `SELECT FROM movements
-     WHERE company_id = $1 AND id = $2 AND ${IS_OWN_MOVEMENT_SQL}`,
+     WHERE company_id = $1 AND id = $2 AND ${IS_POSTABLE_SQL}`,
     [companyId, cursor],
   );
   if (cursor !== 0 && rowCount === 0) {
@@ -73,7 +76,7 @@ export function recordPostedCursor(pool, companyId, { cursor, rewind }) {
       `UPDATE companies SET posted_movement_id = $2 WHERE id = $1
        RETURNING posted_movement_id AS cursor, (
          SELECT count(*) FROM movements
-         WHERE company_id = $1 AND id > $2 AND ${IS_OWN_MOVEMENT_SQL} AND delta <> 0
+         WHERE company_id = $1 AND id > $2 AND ${IS_POSTABLE_SQL}
        ) AS "unpostedCount"`,
       [companyId, cursor],
     );
