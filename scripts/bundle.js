@@ -2,25 +2,38 @@
 import { statSync } from 'node:fs';
 import path from 'node:path';
 import { PROJECT_ROOT } from './projectRoot.js';
-import { PLATFORMS, buildBundle, compileBytecode } from './releaseBundle.js';
+import {
+  IS_HERMESC_AVAILABLE,
+  PLATFORMS,
+  buildBundle,
+  compileBytecode,
+} from './releaseBundle.js';
 import { EXAMPLE_SERVER_URL } from './serverUrl.cjs';
 
 const serverUrl = process.env.BRIMFUL_SERVER_URL || EXAMPLE_SERVER_URL;
 const outputDirectory = path.join(PROJECT_ROOT, 'build');
 
+function printFileSize(filePath) {
+  const megabytes = (statSync(filePath).size / 1e6).toFixed(2);
+  console.log(`${path.relative(PROJECT_ROOT, filePath)}: ${megabytes} MB`);
+}
+
+console.log(`Server address: ${serverUrl}`);
 try {
-  console.log(`Server address: ${serverUrl}`);
   for (const platform of PLATFORMS) {
     const { bundlePath } = await buildBundle({
       platform,
       serverUrl,
       outputDirectory,
     });
-    const bytecodePath = await compileBytecode(bundlePath);
-    const megabytes = (statSync(bytecodePath).size / 1e6).toFixed(2);
-    console.log(
-      `${path.relative(PROJECT_ROOT, bytecodePath)}: ${megabytes} MB`,
-    );
+    printFileSize(bundlePath);
+    if (IS_HERMESC_AVAILABLE) {
+      printFileSize(await compileBytecode(bundlePath));
+    } else {
+      console.warn(
+        `Bytecode skipped: hermesc has no Linux ${process.arch} binary.`,
+      );
+    }
   }
 } catch (error) {
   console.error(error.stderr || error.message);

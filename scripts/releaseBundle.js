@@ -13,6 +13,10 @@ const HERMESC_PATHS = {
   win32: 'hermes-compiler/hermesc/win64-bin/hermesc.exe',
 };
 
+/** hermes-compiler ships no binary for Linux on Arm. */
+export const IS_HERMESC_AVAILABLE =
+  process.platform !== 'linux' || process.arch === 'x64';
+
 const runFile = promisify(execFile);
 const { resolve: resolveModule } = createRequire(import.meta.url);
 
