@@ -25,7 +25,7 @@ export function normalizeBarcode(code) {
 }
 
 /** Items keep a barcode as the desk wrote it, so look up each spelling. */
-function listBarcodeSpellings(code) {
+export function listBarcodeSpellings(code) {
   const barcode = normalizeBarcode(code);
   if (!GTIN.test(barcode)) {
     return [barcode, barcode.toLowerCase(), code.trim()];

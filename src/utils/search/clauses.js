@@ -1,0 +1,141 @@
+import { listCorrections } from './spelling.js';
+import { MAX_PHRASE_LENGTH, listSynonyms } from './synonyms.js';
+import { findUnit, isSize, toSingular, toTerm } from './tokens.js';
+
+/**
+ * Each token of a query becomes a clause: the alternatives that satisfy it.
+ *
+ * @typedef {object} Alternative
+ * @property {string[][]} termGroups A name needs one term of every group.
+ * @property {number} penalty Added to the name's rank; lower ranks come first.
+ */
+
+const PENALTIES = { exact: 0, missingUnit: 1, synonym: 3, prefix: 8 };
+const MIN_COMPOUND_PART_LENGTH = 3;
+
+function matchAllTerms(terms, penalty) {
+  return { termGroups: terms.map(term => [term]), penalty };
+}
+
+function matchAnyTerm(terms, penalty) {
+  return { termGroups: [terms], penalty };
+}
+
+function listSizeAlternatives(names, size, isLastToken) {
+  const term = toTerm(size);
+  if (size.unit === '') {
+    return [matchAnyTerm(names.listTermsWithPrefix(term), PENALTIES.exact)];
+  }
+  // A final "22m" may be an unfinished "22mm".
+  const completions = isLastToken ? names.listTermsWithPrefix(term) : [];
+  return [
+    matchAnyTerm([term], PENALTIES.exact),
+    matchAnyTerm([toTerm({ ...size, unit: '' })], PENALTIES.missingUnit),
+    matchAnyTerm(
+      completions.filter(other => other !== term),
+      PENALTIES.prefix,
+    ),
+  ];
+}
+
+function listWordAlternatives(names, word) {
+  const term = toSingular(word);
+  const completions = names
+    .listTermsWithPrefix(word)
+    .filter(other => other !== term);
+  return [
+    matchAnyTerm([term], PENALTIES.exact),
+    matchAnyTerm(completions, PENALTIES.prefix),
+  ];
+}
+
+/** Matches "pushfit" to the two words of "Push Fit". */
+function listSplitAlternatives(names, word) {
+  const alternatives = [];
+  for (let length = 1; length < word.length; length++) {
+    const first = word.slice(0, length);
+    if (names.hasTerm(first)) {
+      const [whole, partial] = listWordAlternatives(names, word.slice(length));
+      const endings =
+        length < MIN_COMPOUND_PART_LENGTH ? [whole] : [whole, partial];
+      endings.forEach(({ termGroups, penalty }) =>
+        alternatives.push({ termGroups: [[first], ...termGroups], penalty }),
+      );
+    }
+  }
+  return alternatives;
+}
+
+/** Matches "push fit" to "Pushfit", and "3 m" to "3m". */
+function listJoinedAlternatives(names, [first, second]) {
+  if (isSize(second)) {
+    return [];
+  }
+  if (!isSize(first)) {
+    return listWordAlternatives(names, first.word + second.word);
+  }
+  const unit = findUnit(second.word);
+  return unit && first.unit === ''
+    ? [matchAnyTerm([toTerm({ ...first, unit })], PENALTIES.exact)]
+    : [];
+}
+
+/** The alternatives that satisfy all of several consecutive tokens at once. */
+function listPhraseAlternatives(names, phrase) {
+  const synonyms = listSynonyms(phrase.map(toTerm)).map(terms =>
+    matchAllTerms(terms, PENALTIES.synonym),
+  );
+  return phrase.length === 2
+    ? [...synonyms, ...listJoinedAlternatives(names, phrase)]
+    : synonyms;
+}
+
+function selectIndexed(names, alternatives) {
+  return alternatives.filter(({ termGroups }) =>
+    termGroups.every(terms => terms.some(term => names.hasTerm(term))),
+  );
+}
+
+/** @returns {Alternative[][]} One clause per token, lowest penalty first. */
+export function buildClauses(names, tokens) {
+  const clauses = tokens.map((token, index) =>
+    isSize(token)
+      ? listSizeAlternatives(names, token, index === tokens.length - 1)
+      : [
+          ...listWordAlternatives(names, token.word),
+          ...listSplitAlternatives(names, token.word),
+        ],
+  );
+  for (let start = 0; start < tokens.length; start++) {
+    const maxEnd = Math.min(start + MAX_PHRASE_LENGTH, tokens.length);
+    for (let end = start + 1; end <= maxEnd; end++) {
+      const alternatives = listPhraseAlternatives(
+        names,
+        tokens.slice(start, end),
+      );
+      clauses.slice(start, end).forEach(clause => clause.push(...alternatives));
+    }
+  }
+  return clauses.map(clause =>
+    selectIndexed(names, clause).sort((a, b) => a.penalty - b.penalty),
+  );
+}
+
+/** Like buildClauses, with corrections for each word that matches no term. */
+export function buildCorrectedClauses(names, tokens) {
+  return buildClauses(names, tokens).map((clause, index) => {
+    const token = tokens[index];
+    // A misspelling can split into two terms by chance, so a split does not count.
+    const isKnown =
+      isSize(token) || clause.some(({ termGroups }) => termGroups.length === 1);
+    if (isKnown) {
+      return clause;
+    }
+    const corrections = listCorrections(names, token.word);
+    return selectIndexed(names, [
+      matchAnyTerm(corrections, PENALTIES.exact),
+      ...corrections.flatMap(word => listPhraseAlternatives(names, [{ word }])),
+      ...clause,
+    ]);
+  });
+}
