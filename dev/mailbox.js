@@ -28,8 +28,8 @@ export async function startMailbox() {
     },
   });
   smtpServer.on('error', error => console.error('Mailbox error:', error));
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
+  const tcpServer = smtpServer.listen(0, '127.0.0.1');
+  await once(tcpServer, 'listening');
 
   /** Resolves to the oldest message to `email` that no earlier call returned. */
   async function waitForMail(email) {
@@ -47,7 +47,7 @@ export async function startMailbox() {
   }
 
   return {
-    smtpUrl: `smtp://127.0.0.1:${listener.address().port}`,
+    smtpUrl: `smtp://127.0.0.1:${tcpServer.address().port}`,
     messages,
     getLatestMail: () => messages.at(-1) ?? null,
     waitForMail,

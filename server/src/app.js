@@ -4,6 +4,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { apiPlugin } from './api/apiPlugin.js';
 import { OPEN_API_OPTIONS } from './api/openApi.js';
 import { APP_CLIENT } from './auth/clients.js';
+import { signInPlugin } from './auth/signInPlugin.js';
 import { closeConnectionsOnShutdown } from './http/draining.js';
 import { getLoggerOptions } from './http/logging.js';
 import {
@@ -43,6 +44,7 @@ export async function buildApp({
   closeConnectionsOnShutdown(app);
 
   await app.register(swagger, OPEN_API_OPTIONS);
+  await app.register(signInPlugin, { pool, mailer, publicUrl, oauthClients });
   await app.register(apiPlugin, { pool, corsOrigins });
   return app;
 }

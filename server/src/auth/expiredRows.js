@@ -1,6 +1,6 @@
 const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;
 
-export async function deleteExpiredRows(pool) {
+async function deleteExpiredRows(pool) {
   await pool.query('DELETE FROM oauth_records WHERE expires_at < now()');
   await pool.query('DELETE FROM rate_limits WHERE expires_at < now()');
   // "Send another code" needs an expired code's email while its page is open.
@@ -9,15 +9,17 @@ export async function deleteExpiredRows(pool) {
   );
 }
 
-/** Deletes expired rows periodically, from when `app` is ready until it closes. */
+/** Deletes expired rows when `app` is ready, then periodically until it closes. */
 export function scheduleCleanup(app, pool) {
+  const runCleanup = () =>
+    deleteExpiredRows(pool).catch(error =>
+      app.log.error(error, 'Failed to delete expired sign-in rows'),
+    );
+
   let timer;
   app.addHook('onReady', async () => {
-    timer = setInterval(() => {
-      deleteExpiredRows(pool).catch(error =>
-        app.log.error(error, 'Failed to delete expired sign-in rows'),
-      );
-    }, CLEANUP_INTERVAL_MS).unref();
+    await runCleanup();
+    timer = setInterval(runCleanup, CLEANUP_INTERVAL_MS).unref();
   });
   app.addHook('onClose', async () => clearInterval(timer));
 }

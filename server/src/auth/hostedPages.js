@@ -109,7 +109,11 @@ export async function hostedPagesPlugin(app, options) {
         log.error(error, 'Failed to mail a sign-in code'),
       );
     }
-    return reply.redirect(`${getInteractionPath(interaction)}/code`, 303);
+    const query = currentView === 'codePage' ? '?resent' : '';
+    return reply.redirect(
+      `${getInteractionPath(interaction)}/code${query}`,
+      303,
+    );
   }
 
   /** The jitter keeps the CPU cost of mailing out of the next page's timing. */
@@ -148,10 +152,11 @@ function resumeAuthorization(reply, interaction) {
 }
 
 function sendForm(reply, view, fieldError) {
-  const { interaction, pendingEmail, body } = reply.request;
+  const { interaction, pendingEmail, body, query } = reply.request;
   const html = renderView(view, {
     interactionPath: getInteractionPath(interaction),
     pendingEmail,
+    isResent: 'resent' in query,
     submitted: body ?? {},
     fieldError,
   });

@@ -1,11 +1,11 @@
 :root {
   --navy: #233e55;
-  --navy-light: #3a5a76;
+  --navy-light: #48698a;
   --slate: #5d768b;
   --page: #f6f8fa;
   --card: #fff;
   --text: #111827;
-  --text-muted: #4b5563;
+  --text-muted: #525e6d;
   --mint: #e5f8f7;
   --amber: #f5b951;
   --danger: #b42318;
