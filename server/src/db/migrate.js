@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
+import { CONNECTION_TIMEOUT_MS } from './pool.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
@@ -11,7 +12,10 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(
  */
 export async function migrateDatabase(databaseUrl) {
   const migrations = await runner({
-    databaseUrl,
+    databaseUrl: {
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    },
     dir: MIGRATIONS_DIRECTORY,
     migrationsTable: 'migrations',
     direction: 'up',

@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 const MAX_CONNECTION_COUNT = 10;
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Makes query results use the value types of the rules' rows. */
 function createTypeParsers() {

@@ -12,7 +12,7 @@ function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
-async function runMaintenanceSql(sql) {
+export async function runMaintenanceSql(sql) {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   try {
     await client.connect();
