@@ -25,7 +25,14 @@ function searchNames(items, query) {
     .map(item => item.name);
 }
 
-for (const query of ['tee 22', '22 mm tee', '22mm tee', 'TEES 22', 'tee 22m']) {
+for (const query of [
+  'tee 22',
+  '22 mm tee',
+  '22mm tee',
+  'TEES 22',
+  'tee 22m',
+  'tee 22 m',
+]) {
   test(`${query} finds 22mm and not 122mm`, () => {
     const names = ['122mm Equal Tee', '22mm Equal Tee', '22mm Elbow'];
     assert.deepEqual(searchNames(names, query), ['22mm Equal Tee']);

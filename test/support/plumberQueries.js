@@ -18,7 +18,7 @@ PEL-15 | pushfit elbow 15 | push fit elbow 15 | speedfit 15 elbow
 PSE-22 | 22 push-fit end cap | pushfit stopend 22
 PIN-15 | 15mm inserts | pipe stiffener 15
 NIP-114 | 1 1/4 nipple | inch and a quarter nipple
-BSH-3412 | 3/4 x 1/2 bush | ¾x½ bush
+BSH-3412 | 3/4 x 1/2 bush | ¾x½ bush | bush 3/4 bsp
 ISO-15 | iso valve 15 | 15mm isolation valve | ballofix | service valve 15 | isolater 15
 LEV-22 | 22 lever valve | fullbore 22
 STP-15 | stop cock 15 | stop tap | stopcok 15
@@ -26,7 +26,7 @@ DCV-15 | nrv 15 | non-return valve 15mm
 DOC-15 | drain off 15 | draincock
 SRV-12 | 3 bar prv | 3bar relief | safety valve
 ZON-22 | 2 port valve 22 | two port | motorized valve 22
-MID-22 | 3 way valve | mid position | 3port
+MID-22 | 3 way valve | mid position | 3port | y plan valve
 TRV-15 | trv | 15mm trvs | thermostatic rad valve 15
 LSV-15 | lock shield 15
 AAV-15 | auto air vent | aav 15
@@ -43,13 +43,15 @@ FVB-12 | bottom entry inlet valve | toilet fill valve
 FLT-12 | ballcock | ball cock
 SYP-01 | toilet siphon
 PAN-110 | flexi pan connector
-BTR-32 | 32mm bottle trap
+BTR-32 | 32mm bottle trap | 1 1/4 trap | u bend 32
 PTR-40 | p-trap 40 | ptrap 40
 WBN-40 | 40mm waste elbow | 40 solvent 90
 PTFE-01 | ptfe | teflon tape | ptef tape
 SOL-500 | leadfree solder 500 | solder wire
 SIW-310 | white silicon | white sealant
-INH-500 | inhibiter
+INH-500 | inhibiter | system inhibitor
+SPI-110 | 4 inch soil pipe
+TPB-01 | monobloc
 CUT-15 | 15mm copper pipe | cu tube 15 | coper pipe 15
 MDP-25 | 25 blue pipe | 25mm alkathene
 LAG-22 | 22 lagging | pipe lagging 22mm

@@ -26,27 +26,27 @@ function listSizeAlternatives(names, size, isLastToken) {
   if (size.unit === '') {
     return [matchAnyTerm(names.listTermsWithPrefix(term), PENALTIES.exact)];
   }
+  const [whole, partial] = listTermAlternatives(names, term);
+  const withoutUnit = matchAnyTerm(
+    [toTerm({ ...size, unit: '' })],
+    PENALTIES.missingUnit,
+  );
   // A final "22m" may be an unfinished "22mm".
-  const completions = isLastToken ? names.listTermsWithPrefix(term) : [];
-  return [
-    matchAnyTerm([term], PENALTIES.exact),
-    matchAnyTerm([toTerm({ ...size, unit: '' })], PENALTIES.missingUnit),
-    matchAnyTerm(
-      completions.filter(other => other !== term),
-      PENALTIES.prefix,
-    ),
-  ];
+  return isLastToken ? [whole, withoutUnit, partial] : [whole, withoutUnit];
 }
 
-function listWordAlternatives(names, word) {
-  const term = toSingular(word);
+function listTermAlternatives(names, term, prefix = term) {
   const completions = names
-    .listTermsWithPrefix(word)
+    .listTermsWithPrefix(prefix)
     .filter(other => other !== term);
   return [
     matchAnyTerm([term], PENALTIES.exact),
     matchAnyTerm(completions, PENALTIES.prefix),
   ];
+}
+
+function listWordAlternatives(names, word) {
+  return listTermAlternatives(names, toSingular(word), word);
 }
 
 /** Matches "pushfit" to the two words of "Push Fit". */
@@ -76,7 +76,7 @@ function listJoinedAlternatives(names, [first, second]) {
   }
   const unit = findUnit(second.word);
   return unit && first.unit === ''
-    ? [matchAnyTerm([toTerm({ ...first, unit })], PENALTIES.exact)]
+    ? listTermAlternatives(names, toTerm({ ...first, unit }))
     : [];
 }
 

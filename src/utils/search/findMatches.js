@@ -13,8 +13,9 @@ const RANK_OFFSETS = {
 const NAME_UNMATCHED_RANK = 10000;
 
 const STOP_WORDS = new Set(['and', 'by', 'for', 'of', 'the', 'to', 'with']);
+const OPTIONAL_WORDS = new Set([...STOP_WORDS, 'bsp', 'fitting', 'fittings']);
 const MIN_CODE_SUFFIX_LENGTH = 3;
-const MIN_TOKEN_COUNT_TO_OMIT_WORD = 3;
+const MIN_LAST_WORD_LENGTH_TO_OMIT_WORD = 3;
 const MAX_TOKEN_COUNT_TO_OMIT_WORD = 6;
 const MAX_TOKEN_COUNT = 16;
 
@@ -80,19 +81,19 @@ export function findMatches(index, text) {
  * and the last word, which usually says what the thing is.
  */
 function matchNamesOmittingWord(names, clauses, tokens) {
+  const words = tokens.filter(token => !isSize(token));
+  const lastWord = words.pop()?.word ?? '';
   if (
-    tokens.length < MIN_TOKEN_COUNT_TO_OMIT_WORD ||
+    lastWord.length < MIN_LAST_WORD_LENGTH_TO_OMIT_WORD ||
     tokens.length > MAX_TOKEN_COUNT_TO_OMIT_WORD
   ) {
     return undefined;
   }
-  return tokens
-    .flatMap((token, index) => (isSize(token) ? [] : [index]))
-    .slice(0, -1)
-    .map(omittedIndex =>
+  return words
+    .map(omittedWord =>
       matchNames(
         names,
-        clauses.filter((_, index) => index !== omittedIndex),
+        clauses.filter((_, index) => tokens[index] !== omittedWord),
         tokens,
       ),
     )
@@ -114,7 +115,9 @@ function matchNamesApproximately(names, tokens) {
  * not enough, and tries it as the end of a code.
  */
 export function findApproximateMatches({ names, codes }, text) {
-  const tokens = parseQuery(text).filter(({ word }) => !STOP_WORDS.has(word));
+  const tokens = parseQuery(text).filter(
+    ({ word }) => !OPTIONAL_WORDS.has(word),
+  );
   const matches = matchNamesApproximately(names, tokens);
   const key = toCodeKey(text);
   if (

@@ -48,6 +48,9 @@ air admittance valve, durgo, aav
 lockshield, ls
 motorised, motorized
 port, way
+y plan > mid position
+s plan > zone
+quarter turn > lever, ceramic disc
 radiator, rad
 towel rail, towel radiator, towel rad, towel warmer
 thermostat, stat
@@ -65,12 +68,21 @@ carbon monoxide, co
 alarm, detector
 flexible, flexi, flexy
 flexible tap connector, flexi hose, flexible hose, tap tail, flexi tail
-bib tap, outside tap, garden tap, outdoor tap
+monobloc, mono > mixer
+u bend > trap
+32mm trap, 1 1/4 trap
+40mm trap, 1 1/2 trap
+32mm waste, 1 1/4 waste
+40mm waste, 1 1/2 waste
+110mm soil, 4in soil
+bib tap, hose union tap, outside tap, garden tap, outdoor tap
 washing machine, wm
 washing machine valve, washing machine tap, appliance valve
 wc, toilet, loo
 syphon, siphon
-ptfe, teflon
+ptfe, teflon, thread tape
+flux paste > flux
+mapp, map gas > blowtorch gas
 insulation, lagging
 silicone, sealant, mastic
 cement, glue, adhesive
