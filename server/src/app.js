@@ -5,6 +5,7 @@ import { apiPlugin } from './api/apiPlugin.js';
 import { OPEN_API_OPTIONS } from './api/openApi.js';
 import { APP_CLIENT } from './auth/clients.js';
 import { signInPlugin } from './auth/signInPlugin.js';
+import { deskPlugin } from './desk/deskPlugin.js';
 import { closeConnectionsOnShutdown } from './http/draining.js';
 import { getLoggerOptions } from './http/logging.js';
 import {
@@ -46,5 +47,6 @@ export async function buildApp({
   await app.register(swagger, OPEN_API_OPTIONS);
   await app.register(signInPlugin, { pool, mailer, publicUrl, oauthClients });
   await app.register(apiPlugin, { pool, corsOrigins });
+  await app.register(deskPlugin, { pool });
   return app;
 }

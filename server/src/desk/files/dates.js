@@ -1,5 +1,8 @@
 import { dateSchema } from '@brimful/rules';
-import { addDays, format, isValid, parse } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 import { getCellText } from './cells.js';
 import { parseWithSchema } from './values.js';
 

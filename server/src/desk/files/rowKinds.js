@@ -1,10 +1,10 @@
-import { getCellText } from './cells.js';
+import { getCellText, isPlaceholder } from './cells.js';
 import { isNumberText } from './numbers.js';
 
 const TOTAL_LABEL =
   /^((grand |report |sub[- ]?)?totals?( .*)?|.+ total|sum):?$/i;
 const FOOTER =
-  /^(page \d|end of |printed\b|generated\b|exported\b|\(?[\d,]+ (rows?|records?|items?)\b|[^:]+: |[-=_*]{3,}$)/i;
+  /^(page \d|end of |printed\b|generated\b|exported\b|\(?[\d,]+ (rows?|records?|items?)\b|[^:]+: |[^\p{L}\p{N}]+$)/iu;
 const COMMENT = /^# /;
 const MIN_SENTENCE_WORD_COUNT = 4;
 
@@ -29,7 +29,9 @@ export function isAnnotationRow(row) {
 }
 
 export function hasOnlyNumbers(cells) {
-  return cells.map(getCellText).filter(Boolean).every(isNumberText);
+  return cells
+    .map(getCellText)
+    .every(text => text === '' || isPlaceholder(text) || isNumberText(text));
 }
 
 export function isNonStockRow(row) {
