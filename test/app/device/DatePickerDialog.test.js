@@ -1,12 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { OverlayProvider } from '../../../src/components/OverlayProvider.js';
 import { DatePickerDialog } from '../../../src/device/DatePickerDialog.js';
 import { DeviceProvider } from '../../../src/device/DeviceContext.js';
 import { createTestDevice } from '../../support/createTestDevice.js';
-
-const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+import { renderComponent } from '../../support/renderComponent.js';
 
 /** `selectDay` taps a day and confirms; `getInitialDate` is the date first shown. */
 const driver = Platform.select({
@@ -26,19 +23,19 @@ const driver = Platform.select({
   },
 });
 
+function TestDialog({ device, ...props }) {
+  return (
+    <DeviceProvider device={device}>
+      <DatePickerDialog title="Needed by" {...props} />
+    </DeviceProvider>
+  );
+}
+
 function renderDialog(props) {
   const { device, phone } = createTestDevice();
   const handlers = { onSelect: jest.fn(), onDismiss: jest.fn() };
-  render(<DatePickerDialog title="Needed by" {...handlers} {...props} />, {
-    wrapper: ({ children }) => (
-      <SafeAreaInsetsContext value={INSETS}>
-        <DeviceProvider device={device}>
-          <OverlayProvider>{children}</OverlayProvider>
-        </DeviceProvider>
-      </SafeAreaInsetsContext>
-    ),
-  });
-  return { phone, ...handlers };
+  renderComponent(<TestDialog device={device} {...handlers} {...props} />);
+  return { device, phone, ...handlers };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -84,9 +81,9 @@ test('dismissal selects nothing', async () => {
 });
 
 test('new callbacks apply without reopening the dialog', async () => {
-  const { phone } = renderDialog();
+  const { device, phone } = renderDialog();
   const handlers = { onSelect: jest.fn(), onDismiss: jest.fn() };
-  screen.rerender(<DatePickerDialog title="Needed by" {...handlers} />);
+  screen.rerender(<TestDialog device={device} {...handlers} />);
   await driver.selectDay(phone, '2031-05-06');
   expect(handlers.onSelect).toHaveBeenCalledTimes(1);
   expect(handlers.onDismiss).not.toHaveBeenCalled();
