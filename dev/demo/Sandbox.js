@@ -30,6 +30,11 @@ function groupRowsByTable(entries) {
   return tables;
 }
 
+function toTombstone({ table, row }) {
+  const keyEntries = TABLES[table].key.map(field => [field, row[field]]);
+  return { table, row: Object.fromEntries(keyEntries) };
+}
+
 function toReceipt({ outcome: { id, problem } }) {
   return problem ? { id, problem } : { id };
 }
@@ -173,7 +178,7 @@ export class Sandbox {
     return {
       reset: !knownPosition,
       upserts: groupRowsByTable(listOfKind('upserts')),
-      deletes: groupRowsByTable(listOfKind('deletes')),
+      deletes: groupRowsByTable(listOfKind('deletes').map(toTombstone)),
       receipts: listOfKind('receipts').map(toReceipt),
       cursor: [this.epoch, user.role, sequence, position.reloadSequence].join(
         '.',

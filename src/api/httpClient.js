@@ -1,7 +1,8 @@
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 import { ApiError } from './ApiError.js';
 
-const DEFAULT_TIMEOUT_MS = 30_000;
+const DEFAULT_TIMEOUT_MS = 20_000;
+const MAX_TIMEOUT_FACTOR = 4;
 
 /**
  * Returns `sendRequest(config)`, which resolves to a response of our own API
@@ -14,19 +15,29 @@ export function createHttpClient({
 }) {
   const client = axios.create({
     baseURL: serverUrl,
-    timeout: timeoutMs,
     validateStatus: null,
   });
+  // A large page or batch on a slow link would never fit a fixed timeout.
+  const timeoutFactorsByUrl = new Map();
 
   async function sendOnce(config) {
     const accessToken = await credentials.getAccessToken();
+    const timeoutFactor = timeoutFactorsByUrl.get(config.url) ?? 1;
+    timeoutFactorsByUrl.delete(config.url);
     let response;
     try {
       response = await client.request({
         ...config,
+        timeout: timeoutMs * timeoutFactor,
         headers: { ...config.headers, Authorization: `Bearer ${accessToken}` },
       });
-    } catch {
+    } catch (error) {
+      if (error.code === AxiosError.ECONNABORTED) {
+        timeoutFactorsByUrl.set(
+          config.url,
+          Math.min(2 * timeoutFactor, MAX_TIMEOUT_FACTOR),
+        );
+      }
       // The AxiosError is not kept as a cause: it holds the access token.
       throw new ApiError('unreachable');
     }

@@ -41,10 +41,11 @@ const INITIAL_STATUS = {
 export class Workspace {
   runExclusive = createMutex();
   refusalListeners = new Set();
+  /** Lets a repeated save be recognised after its change has been settled. */
+  resultsByCallerId = new Map();
   store = createStore(() => ({
     status: INITIAL_STATUS,
     tableRevisions: {},
-    queueRevision: 0,
   }));
 
   /** The current view. This object outlives each Replay. */
@@ -75,11 +76,23 @@ export class Workspace {
     await this.drafts.load();
     await this.preferences.load();
     await this.cache.load();
+    if (!this.hasSessionRows()) {
+      this.cache.markDamaged();
+    }
     this.rebuildView();
     this.publishState({
       changedTables: Object.keys(TABLES),
       status: { ...this.getCacheStatus(), error: null },
     });
+  }
+
+  /** Every screen and every rule reads the company and the user. */
+  hasSessionRows() {
+    const { rows } = this.cache;
+    return (
+      rows.select({ table: 'companies' }).length > 0 &&
+      rows.get('users', this.userId) !== undefined
+    );
   }
 
   hasRows() {
@@ -124,7 +137,6 @@ export class Workspace {
       }
       return {
         tableRevisions,
-        queueRevision: this.queue.revision,
         status: {
           ...state.status,
           ...status,

@@ -19,6 +19,7 @@ export function createScheduler({
   let isActive = false;
   let didLastPullSucceed = false;
   let cancelPullTimer = null;
+  let pullAfterSend = null;
   let unsubscribeFunctions = [];
 
   const canCallApi = () => isActive && network.isConnected();
@@ -29,7 +30,9 @@ export function createScheduler({
     api,
     clock,
     canCallApi,
-    onVerdicts: requestPull,
+    onVerdicts: () => {
+      pullAfterSend = requestPull();
+    },
     onUnauthorized: expireSession,
   });
 
@@ -82,6 +85,7 @@ export function createScheduler({
 
   async function syncNow() {
     await Promise.all([sender.retryUnreachable(), requestPull()]);
+    await pullAfterSend;
   }
 
   function handleNetworkChange() {

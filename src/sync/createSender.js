@@ -26,6 +26,7 @@ export function createSender({
   const { queue, serverClock, storage } = workspace;
   const releasedIds = new Set();
   const requestSend = coalesceRuns(sendDueChanges);
+  let inFlightIds = new Set();
   let cancelRetryTimer = null;
 
   function releaseChanges(predicate) {
@@ -111,8 +112,10 @@ export function createSender({
     let hasVerdicts = false;
     workspace.publishState({ status: { isSending: true } });
     while (batch.length > 0) {
+      inFlightIds = new Set(batch.map(({ id }) => id));
       const outcomes = await fetchOutcomes(batch);
       await workspace.runExclusive(() => recordOutcomes(outcomes));
+      inFlightIds.clear();
       if (outcomes.some(({ error }) => !error)) {
         hasVerdicts = true;
         releaseUnreachableChanges();
@@ -139,7 +142,9 @@ export function createSender({
       const nowMs = serverClock.getTime();
       releaseChanges(
         change =>
-          change.status === 'failed' && hasBackoffElapsed(change, nowMs),
+          change.status === 'failed' &&
+          !inFlightIds.has(change.id) &&
+          hasBackoffElapsed(change, nowMs),
       );
       return requestSend();
     },

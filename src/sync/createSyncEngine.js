@@ -104,7 +104,7 @@ export function createSyncEngine({
     createId,
     drafts,
     preferences,
-    /** A zustand store of `{ status, tableRevisions, queueRevision }`. */
+    /** A zustand store of `{ status, tableRevisions }`, also set when the queue changes. */
     store: workspace.store,
     /** The confirmed rows with the queue replayed on top. */
     rows: workspace.rows,
@@ -132,6 +132,7 @@ export function createSyncEngine({
       return outcome;
     },
 
+    hasRows: () => workspace.hasRows(),
     getStatus: () => workspace.store.getState().status,
     getNow: () => new Date(workspace.serverClock.getTime()).toISOString(),
     isRowUnsent: (table, keyOrFields) =>

@@ -91,6 +91,17 @@ export class RowStore {
     this.getTable(table).put(getRowKey(table, row), row);
   }
 
+  /** Adds each row whose key is absent. Existing rows keep their identity. */
+  addMissingRows(table, rows) {
+    const indexedTable = this.getTable(table);
+    for (const row of rows) {
+      const key = getRowKey(table, row);
+      if (!indexedTable.rowsByKey.has(key)) {
+        indexedTable.put(key, row);
+      }
+    }
+  }
+
   remove(table, keyOrFields) {
     this.tablesByName.get(table)?.remove(toRowKey(table, keyOrFields));
   }

@@ -42,7 +42,7 @@ function listSearchOptions({ table, where = {} }) {
  * time and memory follow what is on screen and not the size of the company.
  */
 export class ChunkedRows {
-  /** @param onDamage Called with the error when a line cannot be decoded. */
+  /** @param onDamage Called when a line cannot be decoded. */
   constructor(onDamage) {
     this.onDamage = onDamage;
     this.replaceAll({});
@@ -157,15 +157,12 @@ export class ChunkedRows {
 
   decodeLines(table, partitionId, lines) {
     try {
-      for (const line of lines) {
-        const row = decodeRow(table, partitionId, line);
-        // A row that is already decoded keeps its identity.
-        if (!this.decodedRows.get(table, row)) {
-          this.decodedRows.put(table, row);
-        }
-      }
-    } catch (error) {
-      this.onDamage(error);
+      this.decodedRows.addMissingRows(
+        table,
+        lines.map(line => decodeRow(table, partitionId, line)),
+      );
+    } catch {
+      this.onDamage();
     }
   }
 }

@@ -16,7 +16,6 @@ export class ChangeQueue {
     unreadable: 0,
   };
   lastSequence = 0;
-  revision = 0;
 
   constructor(storage) {
     this.storage = storage;
@@ -65,7 +64,6 @@ export class ChangeQueue {
         this.countsByStatus[change.status] += 1;
       }
       this.lastSequence = Math.max(this.lastSequence, change.sequence);
-      this.revision += 1;
     }
   }
 

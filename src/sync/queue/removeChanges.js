@@ -26,6 +26,7 @@ async function removeChanges(workspace, changes) {
   } catch (error) {
     return { problem: error.toProblem() };
   }
+  changes.forEach(({ id }) => workspace.resultsByCallerId.delete(id));
   workspace.publishState({
     changedTables: changes.some(isReplayed) ? workspace.rebuildView() : [],
   });

@@ -21,9 +21,7 @@ function keepNonFiniteInvalid(_key, value) {
  * It resolves to `{ results }`, or to `{ problem, index }` with nothing stored.
  */
 export function createChangeSaver({ workspace, createId }) {
-  const { queue, drafts, serverClock, storage } = workspace;
-  // A caller's id is remembered after its change has left the queue.
-  const resultsByCallerId = new Map();
+  const { queue, drafts, resultsByCallerId, serverClock, storage } = workspace;
 
   /** Returns the outcome of an earlier change with this id, if there is one. */
   function findEarlierOutcome(id, trial) {
