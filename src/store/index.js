@@ -1,7 +1,11 @@
 export { WorkspaceProvider } from './WorkspaceProvider.js';
 export { useHistoryFeed } from './useHistoryFeed.js';
 export { useDraft, usePreference } from './useLocalValues.js';
-export { useQueue, useRefusalListener, useRefusals } from './useQueue.js';
+export {
+  useQueueActions,
+  useRefusalListener,
+  useUnsavedChanges,
+} from './useQueue.js';
 export {
   useCompany,
   useCurrentUser,
@@ -13,3 +17,5 @@ export {
 export { useSave } from './useSave.js';
 export { useRefresh, useSyncStatus } from './useSyncStatus.js';
 export { useGetNow, useToday } from './useToday.js';
+export { SessionProvider, useSession } from './session/SessionProvider.js';
+export { createSessionStore } from './session/createSessionStore.js';

@@ -3,23 +3,20 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useEngine } from './WorkspaceProvider.js';
 
-/**
- * `changes` are the QueuedChanges that are pending, failed or unreadable,
- * oldest first. `discardChange(id)` also removes `listDependants(id)`, and
- * resolves to `{ problem? }`.
- */
-export function useQueue() {
-  const { store, listQueuedChanges, retryNow, listDependants, discardChange } =
-    useEngine();
-  const changes = useStore(store, useShallow(listQueuedChanges));
-  return { changes, retryNow, listDependants, discardChange };
+/** The QueuedChanges that the server has not saved: refused ones, then the queue. */
+export function useUnsavedChanges() {
+  const { store, listRefusals, listQueuedChanges } = useEngine();
+  return useStore(
+    store,
+    useShallow(() => [...listRefusals(), ...listQueuedChanges()]),
+  );
 }
 
-/** `refusals` are QueuedChanges, oldest first, each with its `problem`. */
-export function useRefusals() {
-  const { store, listRefusals, dismissRefusal } = useEngine();
-  const refusals = useStore(store, useShallow(listRefusals));
-  return { refusals, dismissRefusal };
+/** `discardChange(id)` also removes `listDependants(id)`, and resolves to `{ problem? }`. */
+export function useQueueActions() {
+  const { retryNow, listDependants, discardChange, dismissRefusal } =
+    useEngine();
+  return { retryNow, listDependants, discardChange, dismissRefusal };
 }
 
 /** Calls `listener` with an array of the changes that have just been refused. */

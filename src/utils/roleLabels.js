@@ -1,0 +1,5 @@
+export const ROLE_LABELS = {
+  engineer: 'Engineer',
+  stores: 'Stores',
+  manager: 'Manager',
+};
