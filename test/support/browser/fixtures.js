@@ -1,0 +1,77 @@
+import { expect, test as baseTest } from '@playwright/test';
+import { startDevBackend } from '../../../dev/backend.js';
+import { servePreviewBuild } from '../../../dev/preview/server.js';
+import { seedDevDatabase } from '../../../dev/seed.js';
+import { TEST_LOGINS } from '../../../dev/testLogins.js';
+import { createEmptyDatabase } from '../../../server/test/support/database.js';
+import { createTestFirm } from '../../../server/test/support/firm.js';
+import { setSwitches } from '../previewControls.js';
+import { getTab, signIn } from './actions.js';
+import { PREVIEW_BUILD_DIRECTORY } from './globalSetup.js';
+
+export { expect };
+
+export const test = baseTest.extend({
+  /** The real server, mailbox and preview, on this test's own database. */
+  async backend({}, provide) {
+    const { databaseUrl, drop } = await createEmptyDatabase();
+    const preview = await servePreviewBuild({
+      outputDirectory: PREVIEW_BUILD_DIRECTORY,
+      serverUrl: () => backend.url,
+      getLatestMail: () => backend.mailbox.getLatestMail(),
+    });
+    const backend = await startDevBackend({
+      databaseUrl,
+      previewOrigins: [preview.url],
+    });
+    await provide({ ...backend, databaseUrl, previewUrl: preview.url });
+    await preview.stop();
+    await backend.stop();
+    await drop();
+  },
+
+  /** A small company with known figures: see createTestFirm. */
+  async firm({ backend }, provide) {
+    await provide(
+      await createTestFirm(backend.pool, { name: 'Test Plumbing' }),
+    );
+  },
+
+  /** Seeds the sample firm. Its logins are keyed by the part before the @. */
+  async sampleLogins({ backend }, provide) {
+    await seedDevDatabase(backend.pool);
+    await provide(
+      Object.fromEntries(
+        TEST_LOGINS.map(login => [login.email.split('@')[0], login]),
+      ),
+    );
+  },
+
+  /**
+   * `openPhone(user?, switches?)` resolves to the page of a new device, signed in
+   * as `user` if one is given. An uncaught error on any page fails the test.
+   */
+  async openPhone({ browser, backend }, provide) {
+    const contexts = [];
+    const pageErrors = [];
+    await provide(async (user, switches) => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', error => pageErrors.push(error));
+      await page.goto(backend.previewUrl);
+      await setSwitches(page, {
+        biometrics: 'none',
+        cameraPermission: 'granted',
+        ...switches,
+      });
+      if (user) {
+        await signIn(page, backend, user);
+        await getTab(page, 'More').waitFor();
+      }
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+});
