@@ -16,7 +16,7 @@ const pastedText = z
 const emailSchema = pastedText
   .toLowerCase()
   .transform(extractEmail)
-  .pipe(z.email({ pattern: z.regexes.unicodeEmail }).max(254));
+  .pipe(z.email().max(254));
 
 const codeSchema = pastedText.transform(extractCode);
 

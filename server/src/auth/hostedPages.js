@@ -73,7 +73,7 @@ export async function hostedPagesPlugin(app, options) {
     if (interaction.uid !== request.params.uid) {
       throw new errors.SessionNotFound('uid does not match the cookie');
     }
-    // A second tap on "Sign in" cancels the first tap's redirect.
+    // A repeated submission: the code has already been accepted.
     if (interaction.result) {
       return resumeAuthorization(reply, interaction);
     }

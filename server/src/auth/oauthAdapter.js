@@ -2,6 +2,7 @@ import { errors } from 'oidc-provider';
 import { computeSha256 } from './hash.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const RESUME_GRACE_SECONDS = 60;
 
 /**
  * Browser sessions are never stored, so every authorization request needs a
@@ -101,10 +102,28 @@ class RefreshTokenAdapter extends RecordAdapter {
   }
 }
 
+class InteractionAdapter extends RecordAdapter {
+  /**
+   * A second tap on "Sign in" discards the redirect of the first, so a finished
+   * interaction stays resumable for a short time. Receiving the redirect clears
+   * the cookie that resuming needs.
+   */
+  async destroy(id) {
+    await this.pool.query(
+      `UPDATE oauth_records
+       SET expires_at = least(expires_at, now() + make_interval(secs => $2))
+       WHERE id_hash = $1`,
+      [computeSha256(id), RESUME_GRACE_SECONDS],
+    );
+  }
+}
+
 export function createOauthAdapter(pool, model) {
   switch (model) {
     case 'Session':
       return DISCARDING_ADAPTER;
+    case 'Interaction':
+      return new InteractionAdapter(pool, model);
     case 'RefreshToken':
       return new RefreshTokenAdapter(pool, model);
     default:

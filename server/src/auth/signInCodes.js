@@ -38,7 +38,8 @@ export async function findPendingEmail(pool, interactionId) {
 
 /**
  * Counts one attempt and compares `code` in a single statement, so concurrent
- * requests get no extra attempts. A match uses up all remaining attempts.
+ * requests get no extra attempts. A match finishes the interaction, and the
+ * code is valid in no other.
  *
  * @returns `{ authSubject }`, or `{ failure }` with 'mismatch', 'exhausted' or
  *   'expired'.
@@ -47,7 +48,7 @@ export async function redeemSignInCode(pool, interactionId, code) {
   const { rows } = await pool.query(
     `WITH attempt AS (
        UPDATE sign_in_codes
-       SET attempt_count = CASE WHEN code_hash = $2 THEN $3 ELSE attempt_count + 1 END
+       SET attempt_count = attempt_count + 1
        WHERE interaction_id = $1 AND attempt_count < $3 AND expires_at > now()
        RETURNING attempt_count, CASE WHEN code_hash = $2 THEN auth_subject END AS auth_subject
      )

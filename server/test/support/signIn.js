@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import withCookies from 'fetch-cookie';
 import * as oauth from 'openid-client';
 
-export const CLIENT_ID = 'brimful-app';
+const CLIENT_ID = 'brimful-app';
 export const REDIRECT_URI = 'com.brimful.app:/signed-in';
 
 const MAIL_TIMEOUT_MS = 15_000;
@@ -28,12 +28,13 @@ export class SignInBrowser {
     this.serverUrl = url;
     this.sentMail = sentMail;
     this.headers = { accept: 'text/html', ...headers };
-    this.fetch = withCookies(fetch);
+    this.cookieJar = new withCookies.toughCookie.CookieJar();
+    this.fetch = withCookies(fetch, this.cookieJar);
     this.codeVerifier = oauth.randomPKCECodeVerifier();
   }
 
   /** A null value in `overrides` omits that parameter. */
-  async openSignIn(overrides) {
+  async getAuthorizationPath(overrides) {
     const parameters = Object.entries({
       client_id: CLIENT_ID,
       redirect_uri: REDIRECT_URI,
@@ -43,8 +44,12 @@ export class SignInBrowser {
       code_challenge_method: 'S256',
       ...overrides,
     }).filter(([, value]) => value !== null);
+    return `/oauth/authorize?${new URLSearchParams(parameters)}`;
+  }
+
+  async openSignIn(overrides) {
     const page = await this.loadPage(
-      `/oauth/authorize?${new URLSearchParams(parameters)}`,
+      await this.getAuthorizationPath(overrides),
     );
     this.interactionPath = page.url.pathname;
     return page;
@@ -117,6 +122,10 @@ export async function signInOverHttp({ url, sentMail }, email) {
   });
   assert.equal(status, 200);
   return { accessToken: body.access_token, refreshToken: body.refresh_token };
+}
+
+export function getIncorrectCode(code) {
+  return code === '00000000' ? '11111111' : '00000000';
 }
 
 export function exchangeCode(url, fields) {

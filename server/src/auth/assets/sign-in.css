@@ -74,6 +74,7 @@ h1 {
   color: var(--navy);
   font-size: 1.625rem;
   line-height: 1.2;
+  text-wrap: balance;
 }
 
 label {
@@ -154,6 +155,7 @@ input:focus-visible {
 .note {
   color: var(--text-muted);
   font-size: 0.875rem;
+  text-wrap: balance;
   text-align: center;
 }
 
