@@ -171,6 +171,22 @@ test('a crash at any storage call loses nothing and doubles nothing', async () =
   }
 });
 
+test('a crash before a settled change’s key is removed does not replay it', async () => {
+  const scenario = new SyncScenario();
+  const { id } = scenario.tool;
+  const phone = await scenario.launchPhone();
+  phone.failStorage(method => method === 'removeMany');
+  // Unlike a use, a flag has no row id that would make the rule reject a repeat.
+  await phone.saveChanges({
+    command: 'updateTool',
+    args: { id, action: 'flag', note: 'Loose chuck' },
+  });
+
+  await phone.setConnected(false);
+  await phone.launchApp();
+  assert.equal(phone.engine.rows.get('tools', id).attentionNote, 'Loose chuck');
+});
+
 test('a catalogue of 10,000 items', async context => {
   const scenario = new SyncScenario({
     extraItemCount: 10_000,
