@@ -84,6 +84,10 @@ const UNAVAILABLE_METHOD_CALLS = [
     message: 'Hermes lacks toSorted. Use [...array].sort().',
   },
   {
+    selector: 'CallExpression[callee.property.name="formatToParts"]',
+    message: 'Hermes returns incorrect parts on iOS. Use format().',
+  },
+  {
     selector:
       'CallExpression[callee.object.name!="z"][callee.property.name=/^(union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)$/]',
     message: 'Hermes lacks the Set composition methods.',

@@ -8,7 +8,7 @@ import {
   buildBundle,
   compileBytecode,
 } from './releaseBundle.js';
-import { EXAMPLE_SERVER_URL } from './serverUrl.cjs';
+import { EXAMPLE_SERVER_URL, assertReleaseServerUrl } from './serverUrl.cjs';
 
 const serverUrl = process.env.BRIMFUL_SERVER_URL || EXAMPLE_SERVER_URL;
 const outputDirectory = path.join(PROJECT_ROOT, 'build');
@@ -18,23 +18,26 @@ function printFileSize(filePath) {
   console.log(`${path.relative(PROJECT_ROOT, filePath)}: ${megabytes} MB`);
 }
 
-console.log(`Server address: ${serverUrl}`);
-try {
-  for (const platform of PLATFORMS) {
-    const { bundlePath } = await buildBundle({
-      platform,
-      serverUrl,
-      outputDirectory,
-    });
-    printFileSize(bundlePath);
-    if (IS_HERMESC_AVAILABLE) {
-      printFileSize(await compileBytecode(bundlePath));
-    } else {
-      console.warn(
-        `Bytecode skipped: hermesc has no Linux ${process.arch} binary.`,
-      );
-    }
+async function buildPlatform(platform) {
+  const { bundlePath } = await buildBundle({
+    platform,
+    serverUrl,
+    outputDirectory,
+  });
+  printFileSize(bundlePath);
+  if (IS_HERMESC_AVAILABLE) {
+    printFileSize(await compileBytecode(bundlePath));
+  } else {
+    console.warn(
+      `Bytecode skipped: hermesc has no Linux ${process.arch} binary.`,
+    );
   }
+}
+
+try {
+  assertReleaseServerUrl(serverUrl);
+  console.log(`Server address: ${serverUrl}`);
+  await Promise.all(PLATFORMS.map(buildPlatform));
 } catch (error) {
   console.error(error.stderr || error.message);
   process.exitCode = 1;

@@ -26,6 +26,7 @@ const UNAVAILABLE_ON_PHONES = [
   ['new Intl.PluralRules()', 'no-restricted-properties'],
   ['AbortSignal.timeout(1000)', 'no-restricted-properties'],
   ['rows.toSorted()', 'no-restricted-syntax'],
+  ['dateFormat.formatToParts(date)', 'no-restricted-syntax'],
   ['ids.union(otherIds)', 'no-restricted-syntax'],
   ['rowsById.values().filter(Boolean)', 'no-restricted-syntax'],
   ["import 'react-native-web'", 'no-restricted-imports'],
