@@ -1,3 +1,4 @@
+/* global jest */
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App.js';
@@ -12,6 +13,8 @@ export async function pressControl(role, name) {
 
 /** Renders the whole App on stand-ins. `settings` go to createTestDevice. */
 export function renderApp(settings) {
+  // React Navigation updates state from timers, which must run inside act().
+  jest.useFakeTimers();
   const testDevice = createTestDevice(settings);
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
