@@ -28,11 +28,15 @@ async function writeCsv({ columns, batches }, output) {
   }, output);
 }
 
-/** A workbook's dates have no time zone, so a local time is written as if UTC. */
 function toCellValue(value, { type }) {
-  if (value === null || type === 'text' || type === 'number') {
+  if (value === null || type === 'number') {
     return value;
   }
+  if (type === 'text') {
+    // In a workbook _x0041_ means "A", and ExcelJS does not escape it.
+    return value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+  }
+  // A workbook's dates have no time zone, so a local time is written as if UTC.
   return new Date(type === 'date' ? value : `${value.replace(' ', 'T')}Z`);
 }
 

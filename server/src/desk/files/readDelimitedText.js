@@ -1,7 +1,7 @@
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-import { ImportRefusal, refuseFile } from './ImportRefusal.js';
+import { ImportRefusal } from './ImportRefusal.js';
 import {
   HEADING_SEARCH_ROW_COUNT,
   requireRowCountWithinLimit,
@@ -21,10 +21,9 @@ function countLines(buffer) {
 }
 
 function decodeText(buffer) {
-  const encoding = chardet.detect(buffer);
-  if (!iconv.encodingExists(encoding)) {
-    refuseFile('The file is not a CSV, .xlsx or .xls file.');
-  }
+  const detected = chardet.detect(buffer);
+  // chardet tells 8-bit code pages apart by language, which part lists lack.
+  const encoding = detected?.startsWith('UTF') ? detected : 'windows-1252';
   return iconv.decode(buffer, encoding).replace(/\r*\n|\r/g, '\n');
 }
 

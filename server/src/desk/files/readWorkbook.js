@@ -1,7 +1,6 @@
 import { finished } from 'node:stream/promises';
 import { Refusal } from '@brimful/rules';
 import * as XLSX from '@e965/xlsx';
-import * as codePages from '@e965/xlsx/dist/cpexcel.full.mjs';
 import yauzl from 'yauzl';
 import { refuseFile } from './ImportRefusal.js';
 import {
@@ -13,9 +12,6 @@ import {
 const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 const ZERO_PADDED_FORMAT = /^0[0 -]*0$/;
-
-// Excel 95 files store text in a Windows code page.
-XLSX.set_cptable(codePages);
 
 function getSignature(buffer) {
   return buffer.toString('hex', 0, 4);
@@ -102,6 +98,9 @@ async function parseWorkbook(buffer) {
   try {
     if (getSignature(buffer) === ZIP_SIGNATURE) {
       await requireUnpackedSizeWithinLimit(buffer);
+    } else {
+      // Only old .xls files need the code page tables, which are slow to load.
+      XLSX.set_cptable(await import('@e965/xlsx/dist/cpexcel.full.mjs'));
     }
     return XLSX.read(buffer, {
       dense: true,
