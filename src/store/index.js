@@ -1,4 +1,5 @@
 export { WorkspaceProvider } from './WorkspaceProvider.js';
+export { useCurrentVan } from './useCurrentVan.js';
 export { useHistoryFeed } from './useHistoryFeed.js';
 export { useDraft, usePreference } from './useLocalValues.js';
 export {
