@@ -10,8 +10,8 @@ beforeEach(() => {
   firm.stockVan(6, 6);
 });
 
-function submitCheck(present, { at, assumed, listAsOf } = {}) {
-  const lines = [{ itemId: firm.item.id, present, assumed }];
+function submitCheck(present, { at, assumed, ticked, listAsOf } = {}) {
+  const lines = [{ itemId: firm.item.id, present, assumed, ticked }];
   return firm.saveChange(
     'submitVanCheck',
     { id: randomUUID(), vanId: firm.van.id, lines, listAsOf },
@@ -78,6 +78,18 @@ test('matching skips lines answered by "Tick the rest"', async () => {
   await firm.recordUse(2);
   await matchBox(await submitCheck(6, { assumed: true }));
   assert.equal(firm.getLevel(firm.van), 4);
+});
+
+test('matching a ticked line keeps a box that holds more than full', async () => {
+  await firm.recordLoad(3);
+  await matchBox(await submitCheck(6, { ticked: true }));
+  assert.equal(firm.getLevel(firm.van), 9);
+});
+
+test('matching a ticked line raises a box that is below full', async () => {
+  await firm.recordUse(2);
+  await matchBox(await submitCheck(6, { ticked: true }));
+  assert.equal(firm.getLevel(firm.van), 6);
 });
 
 test('a van chosen for today lapses the next day', async () => {

@@ -17,15 +17,25 @@ function listCountedLines(check) {
   return check.lines.filter(line => !line.assumed);
 }
 
-/** Returns the counted lines that differ from the box at the check, with `inBox`. */
-export function listCheckDifferences(rows, check) {
+/**
+ * Returns the lines that set a level, with `inBox` as it was at the check. A
+ * ticked line is a lower bound, so it can only raise the box.
+ */
+function listLevelSettingLines(rows, check) {
   const { vanId: locationId, at } = check;
   return listCountedLines(check)
     .map(line => ({
       ...line,
       inBox: getQuantityAt(rows, { locationId, itemId: line.itemId, at }),
     }))
-    .filter(line => line.present !== line.inBox);
+    .filter(line => !line.ticked || line.inBox < line.present);
+}
+
+/** Returns the counted lines that differ from the box at the check, with `inBox`. */
+export function listCheckDifferences(rows, check) {
+  return listLevelSettingLines(rows, check).filter(
+    line => line.present !== line.inBox,
+  );
 }
 
 export const matchBoxToCheck = {
@@ -79,7 +89,7 @@ export const matchBoxToCheck = {
         }),
       );
     }
-    for (const { itemId, present } of listCountedLines(check)) {
+    for (const { itemId, present } of listLevelSettingLines(rows, check)) {
       changeLevel(rows, {
         ...attribution,
         locationId: vanId,

@@ -13,6 +13,8 @@ import { queryByIds } from '../rows/queries.js';
 import { getLaterTime, getLocalDate } from '../time.js';
 
 const MAX_LINE_COUNT = 5000;
+const UNANSWERED_MESSAGE =
+  'Every item on the van list needs a tick or a quantity.';
 
 const lineSchema = z.object({
   itemId: itemIdSchema,
@@ -21,6 +23,10 @@ const lineSchema = z.object({
     .boolean()
     .default(false)
     .describe('Answered by "Tick the rest", not counted.'),
+  ticked: z
+    .boolean()
+    .default(false)
+    .describe('Answered by its own tick: `present` is a lower bound.'),
 });
 
 function queryVanList(vanId) {
@@ -51,10 +57,7 @@ function requireOneAnswerPerItem(rows, { vanId, lines, listAsOf }, at) {
         addedAt <= cutoff && !answeredItemIds.has(itemId),
     );
   if (hasUnansweredItem) {
-    refuseInvalid(
-      'lines',
-      'Every item on the van list needs a tick or a quantity.',
-    );
+    refuseInvalid('lines', UNANSWERED_MESSAGE);
   }
 }
 
@@ -67,7 +70,7 @@ export const submitVanCheck = {
     vanId: vanIdSchema,
     lines: z
       .array(lineSchema, 'The check needs its lines.')
-      .min(1, 'The check needs at least one line.')
+      .min(1, UNANSWERED_MESSAGE)
       .max(MAX_LINE_COUNT, `A check can have up to ${MAX_LINE_COUNT} lines.`),
     listAsOf: timeSchema
       .nullish()
