@@ -2,7 +2,7 @@ import { errors } from 'oidc-provider';
 import { computeSha256 } from './hash.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
-const RESUME_GRACE_SECONDS = 60;
+export const RESUME_GRACE_SECONDS = 60;
 
 /**
  * Browser sessions are never stored, so every authorization request needs a
@@ -29,7 +29,8 @@ class RecordAdapter {
            (id_hash, model, payload, grant_hash, auth_subject, rotation_count, expires_at)
          VALUES ($1, $2, $3, $4, $5, $6, now() + make_interval(secs => $7))
          ON CONFLICT (id_hash) DO UPDATE
-         SET payload = excluded.payload, expires_at = excluded.expires_at`,
+         SET payload = excluded.payload, grant_hash = excluded.grant_hash,
+           expires_at = excluded.expires_at`,
         [
           computeSha256(id),
           this.model,
@@ -82,6 +83,19 @@ class RecordAdapter {
   }
 }
 
+class AuthorizationCodeAdapter extends RecordAdapter {
+  /** The client has received the redirect, so its interaction can end. */
+  async consume(id) {
+    await super.consume(id);
+    await this.pool.query(
+      `DELETE FROM oauth_records
+       WHERE model = 'Interaction'
+         AND grant_hash = (SELECT grant_hash FROM oauth_records WHERE id_hash = $1)`,
+      [computeSha256(id)],
+    );
+  }
+}
+
 class RefreshTokenAdapter extends RecordAdapter {
   /**
    * The response that carries the successor may be lost, so the presented
@@ -124,6 +138,8 @@ export function createOauthAdapter(pool, model) {
       return DISCARDING_ADAPTER;
     case 'Interaction':
       return new InteractionAdapter(pool, model);
+    case 'AuthorizationCode':
+      return new AuthorizationCodeAdapter(pool, model);
     case 'RefreshToken':
       return new RefreshTokenAdapter(pool, model);
     default:

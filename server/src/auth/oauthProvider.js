@@ -1,7 +1,7 @@
 import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import { Provider, interactionPolicy } from 'oidc-provider';
 import { API_SCOPE } from './clients.js';
-import { createOauthAdapter } from './oauthAdapter.js';
+import { RESUME_GRACE_SECONDS, createOauthAdapter } from './oauthAdapter.js';
 import { SIGNING_ALGORITHM, loadOauthKeys } from './oauthKeys.js';
 import { renderErrorPage } from './views.js';
 
@@ -88,7 +88,11 @@ async function createGrant({ oidc }) {
     clientId: oidc.client.clientId,
   });
   grant.addOIDCScope(API_SCOPE);
-  await grant.save();
+
+  // The link lets the code exchange delete the interaction.
+  const interaction = oidc.entities.Interaction;
+  interaction.grantId = await grant.save();
+  await interaction.save(RESUME_GRACE_SECONDS);
   return grant;
 }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
+import withCookies from 'fetch-cookie';
 import * as oauth from 'openid-client';
 import { createTestFirm } from '../support/firm.js';
 import {
@@ -134,6 +135,20 @@ test('replaying an authorization code revokes its tokens', async () => {
   const refresh = await refreshOverHttp(server.url, first.body.refresh_token);
   assert.equal(replay.body.error, 'invalid_grant');
   assert.equal(refresh.body.error, 'invalid_grant');
+});
+
+test('a finished sign-in cannot be repeated with its earlier cookies', async () => {
+  const mailedCode = await browser.requestCode(firm.engineer.email);
+  const earlierCookies = await browser.cookieJar.clone();
+  const { callbackUrl } = await browser.submitCode(mailedCode);
+  await exchangeCode(server.url, {
+    code: callbackUrl.searchParams.get('code'),
+    code_verifier: browser.codeVerifier,
+  });
+
+  browser.fetch = withCookies(fetch, earlierCookies);
+  const page = await browser.submitCode(mailedCode);
+  assert.match(page.html, /This page has expired/);
 });
 
 test('concurrent exchanges of one code succeed at most once', async () => {
