@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useIsActiveModal } from './ModalQueue.js';
-import { TabBarContext } from './contexts.js';
+import { ModalCoveredContext, TabBarContext } from './contexts.js';
 
 // Inside an `overlay`: registers the nested layer's close handler with its parent.
 const ParentLayerContext = createContext(null);
@@ -65,7 +65,7 @@ export function ModalLayer({ label, onClose, overlay, children }) {
         onAccessibilityEscape={onClose}
         style={styles.content}
       >
-        {children}
+        <ModalCoveredContext value={isCovered}>{children}</ModalCoveredContext>
       </View>
       <ParentLayerContext value={setOpenOverlay}>{overlay}</ParentLayerContext>
     </Layer>

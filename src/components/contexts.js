@@ -9,5 +9,8 @@ export const BrandBarSlotContext = createContext(null);
 /** True for screens above a tab bar, which covers the bottom safe area itself. */
 export const TabBarContext = createContext(false);
 
+/** True inside a modal while a layer in its `overlay` is open. */
+export const ModalCoveredContext = createContext(false);
+
 /** Defaults for every List: `{ isLoading, isOffline, onRefresh }`, all optional. */
 export const ListStatusContext = createContext({});

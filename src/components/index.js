@@ -50,6 +50,7 @@ export {
   BrandBarSlotContext,
   TabBarContext,
   ListStatusContext,
+  ModalCoveredContext,
 } from './contexts.js';
 export { useAnnouncement } from './useAnnouncement.js';
 export { useLayoutSize } from './useLayoutSize.js';

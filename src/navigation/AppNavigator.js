@@ -9,7 +9,12 @@ import {
 } from '../components/index.js';
 import { QueueBadge } from '../screens/more/QueueBadge.js';
 import { RefusalDialog } from '../screens/more/RefusalDialog.js';
-import { useCurrentUser, useRefresh, useSyncStatus } from '../store/index.js';
+import {
+  useCurrentUser,
+  useRefresh,
+  useSearchIndexing,
+  useSyncStatus,
+} from '../store/index.js';
 import { colors } from '../theme/tokens.js';
 import { TabBar } from './TabBar.js';
 import { STACK_ROUTES, TAB_ROUTES, filterRoutesByRole } from './routes.js';
@@ -54,6 +59,7 @@ function ListStatusProvider({ children }) {
 
 export function AppNavigator() {
   const { role } = useCurrentUser();
+  useSearchIndexing();
   return (
     <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE}>
       <ListStatusProvider>

@@ -16,6 +16,12 @@ export {
   useRows,
 } from './useRows.js';
 export { useSave } from './useSave.js';
+export {
+  useItemList,
+  useItemSearch,
+  useSearchIndexing,
+  useToolSearch,
+} from './useSearch.js';
 export { useRefresh, useSyncStatus } from './useSyncStatus.js';
 export { useGetNow, useToday } from './useToday.js';
 export { SessionProvider, useSession } from './session/SessionProvider.js';

@@ -132,6 +132,8 @@ export function createSyncEngine({
       return outcome;
     },
 
+    /** Lets a caller spread the cost of selecting a whole table over many frames. */
+    decodeNextChunk: table => workspace.cache.rows.decodeNextChunk(table),
     hasRows: () => workspace.hasRows(),
     getStatus: () => workspace.store.getState().status,
     getNow: () => new Date(workspace.serverClock.getTime()).toISOString(),

@@ -92,6 +92,20 @@ export class ChunkedRows {
     return this.decodedRows.select(query);
   }
 
+  /** Decodes one more chunk of `table`. Returns false if none was left. */
+  decodeNextChunk(table) {
+    const partitions = Object.entries(this.tables[table] ?? {});
+    for (const [partitionId, chunks] of partitions) {
+      const chunk = chunks.find(other => !this.getProgress(other).isComplete);
+      if (chunk) {
+        this.getProgress(chunk).isComplete = true;
+        this.decodeLines(table, partitionId, listLines(chunk));
+        return true;
+      }
+    }
+    return false;
+  }
+
   /** Returns what has been decoded of a chunk, or of a whole partition. */
   getProgress(chunkOrChunks) {
     if (!this.progressByChunk.has(chunkOrChunks)) {

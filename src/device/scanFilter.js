@@ -1,0 +1,55 @@
+import { normalizeBarcode } from '@brimful/rules';
+import { createSightingFilter } from './sightingFilter.js';
+
+// A misread rarely repeats, so it does not interrupt scanning.
+const UNKNOWN_CODE_READ_COUNT = 3;
+
+/**
+ * Reduces camera frames to one code per product sighted. Packaging often shows
+ * several codes: those with one identity are reported once, and an unknown code
+ * that has shared a frame with a known one is never reported.
+ *
+ * @param {(code: string) => ?string} identifyCode Returns null for an unknown code.
+ */
+export function createScanFilter(identifyCode) {
+  const knownFilter = createSightingFilter();
+  const unknownFilter = createSightingFilter({
+    requiredReadCount: UNKNOWN_CODE_READ_COUNT,
+  });
+  const ignoredKeys = new Set();
+  let lastCodes = [];
+
+  function filterCodes(codes) {
+    lastCodes = codes;
+    const knownCodes = new Map();
+    const unknownCodes = new Map();
+    for (const code of codes) {
+      const identity = identifyCode(code);
+      if (identity) {
+        knownCodes.set(identity, code);
+      } else {
+        unknownCodes.set(normalizeBarcode(code), code);
+      }
+    }
+    if (knownCodes.size === 0) {
+      return unknownFilter
+        .filterCodes(unknownCodes.keys())
+        .filter(key => !ignoredKeys.has(key))
+        .map(key => unknownCodes.get(key));
+    }
+    unknownCodes.forEach((_code, key) => ignoredKeys.add(key));
+    return knownFilter
+      .filterCodes(knownCodes.keys())
+      .map(identity => knownCodes.get(identity));
+  }
+
+  /** Call after a pause, so that a label still in view is not reported again. */
+  function extendSightings() {
+    knownFilter.extendSightings();
+    unknownFilter.extendSightings();
+    // A code that was linked during the pause now has an identity.
+    knownFilter.filterCodes(lastCodes.map(identifyCode).filter(Boolean));
+  }
+
+  return { filterCodes, extendSightings };
+}

@@ -1,0 +1,93 @@
+import { useCallback } from 'react';
+import { FullScreenModal } from '../../components/index.js';
+import { useRowReader } from '../../store/index.js';
+import {
+  selectScannedItems,
+  selectScannedTool,
+} from '../../store/selectors/scanning.js';
+import { CodeLookupDialog } from './CodeLookupDialog.js';
+import { Viewfinder } from './Viewfinder.js';
+import { useCameraShutdown } from './useCameraShutdown.js';
+import { isSameCode, useCodeLookup } from './useCodeLookup.js';
+
+const SECOND_READ_HINT = 'Scan the same barcode again, to rule out a misread';
+
+function getCodeIdentity(rows, code) {
+  const itemKeys = selectScannedItems(rows, code).map(
+    ({ item, packSize }) => `${item.id}:${packSize}`,
+  );
+  return itemKeys.join() || (selectScannedTool(rows, code)?.id ?? null);
+}
+
+/**
+ * Scans items with the camera, and calls `onScanItem({ item, packSize })`. It
+ * handles shared and unknown codes itself. Unless `isContinuous`, it calls
+ * `onClose()` just before the first result.
+ *
+ * @param {(tool: object) => void} [props.onScanTool] Also accepts asset tags.
+ * @param {(closeScanner: Function) => ReactNode} [props.renderFooter]
+ * @param {ReactNode} [props.overlay] Scanning pauses while a dialog in it is open.
+ */
+export function ItemScanner({
+  hint,
+  isContinuous = false,
+  onScanItem,
+  onScanTool,
+  onClose,
+  renderFooter,
+  overlay,
+}) {
+  const rows = useRowReader();
+  const { isActive, closeScanner, closeScannerThen } =
+    useCameraShutdown(onClose);
+  const lookup = useCodeLookup(match => deliverResult(onScanItem, match));
+  const expectedCode = lookup.step === 'secondRead' ? lookup.code : null;
+
+  const identifyCode = useCallback(
+    code => {
+      if (expectedCode) {
+        return isSameCode(code, expectedCode) ? expectedCode : null;
+      }
+      return getCodeIdentity(rows, code);
+    },
+    [rows, expectedCode],
+  );
+
+  function deliverResult(onResult, result) {
+    if (isContinuous) {
+      onResult(result);
+    } else {
+      closeScannerThen(() => onResult(result));
+    }
+  }
+
+  function handleScan(code) {
+    const tool = onScanTool && !expectedCode && selectScannedTool(rows, code);
+    if (tool) {
+      deliverResult(onScanTool, tool);
+    } else {
+      lookup.submitCode(code);
+    }
+  }
+
+  const isLookupDialogOpen = lookup.step !== 'idle' && !expectedCode;
+  return (
+    <FullScreenModal
+      dark
+      title="Scanner"
+      onClose={closeScanner}
+      footer={renderFooter?.(closeScanner)}
+      overlay={
+        isLookupDialogOpen ? <CodeLookupDialog lookup={lookup} /> : overlay
+      }
+    >
+      <Viewfinder
+        hint={expectedCode ? SECOND_READ_HINT : hint}
+        isActive={isActive}
+        identifyCode={identifyCode}
+        onScan={handleScan}
+        onClose={closeScanner}
+      />
+    </FullScreenModal>
+  );
+}

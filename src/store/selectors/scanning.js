@@ -1,0 +1,61 @@
+import { findBarcodeMatches, normalizeBarcode } from '@brimful/rules';
+import { compareText } from '../../utils/compareText.js';
+
+/** A shelf label often carries the SKU, in either case. */
+function findSkuMatches(rows, code) {
+  const text = normalizeBarcode(code);
+  const sku = [code.trim(), text, text.toLowerCase()];
+  return rows
+    .select({ table: 'items', where: { sku } })
+    .map(item => ({ item, packSize: 1 }));
+}
+
+/**
+ * Returns `{ item, packSize }` for each item that a scanned `code` identifies.
+ * Retired items are returned only if no active item has the code.
+ */
+export function selectScannedItems(rows, code) {
+  const barcodeMatches = findBarcodeMatches(rows, code).map(
+    ({ itemId, packSize }) => ({ item: rows.get('items', itemId), packSize }),
+  );
+  const matches =
+    barcodeMatches.length > 0 ? barcodeMatches : findSkuMatches(rows, code);
+  const activeMatches = matches.filter(({ item }) => item.active);
+  return (activeMatches.length > 0 ? activeMatches : matches).sort((a, b) =>
+    compareText(a.item.name, b.item.name),
+  );
+}
+
+/** Returns the tool whose asset tag is `code`, or undefined. */
+export function selectScannedTool(rows, code) {
+  const assetTag = normalizeBarcode(code);
+  return rows
+    .select({ table: 'tools' })
+    .find(tool => normalizeBarcode(tool.assetTag) === assetTag);
+}
+
+export function isKnownCode(rows, code) {
+  return (
+    selectScannedItems(rows, code).length > 0 ||
+    selectScannedTool(rows, code) !== undefined
+  );
+}
+
+const BARCODE_DIGITS = /^\d{8,}$/;
+const TRAILING_BARCODE_DIGITS = /\d{8,}$/;
+
+/**
+ * Returns the code in text submitted from a search field, or null for an
+ * ordinary search. A keyboard-wedge scanner appends to any text already there.
+ */
+export function findSubmittedCode(rows, submittedText) {
+  const text = submittedText.trim();
+  if (text === '') {
+    return null;
+  }
+  if (BARCODE_DIGITS.test(normalizeBarcode(text)) || isKnownCode(rows, text)) {
+    return text;
+  }
+  const [digits] = text.match(TRAILING_BARCODE_DIGITS) ?? [];
+  return digits && isKnownCode(rows, digits) ? digits : null;
+}
