@@ -130,6 +130,14 @@ test('two sheets that fit equally are refused', async () => {
   assert.match(message, /Old, New.*--sheet/);
 });
 
+test('a sheet named after the kind is preferred', async () => {
+  const workbook = buildWorkbook({
+    Users: [['Email', 'Van', 'Active']],
+    Vans: [['Reg']],
+  });
+  assert.equal((await firm.importFile('vans', workbook)).sheet, 'Vans');
+});
+
 test('the sheet option chooses a sheet', async () => {
   const workbook = buildWorkbook({ Old: [TAP_ROWS[0]], New: TAP_ROWS });
   assert.equal(
@@ -203,6 +211,11 @@ test('an item whose code is TOTAL is not a total row', async () => {
     (await firm.importFile('items', ['SKU,Name', 'TOTAL,Boiler Oil'])).added,
     1,
   );
+});
+
+test('an item whose name starts with Total is not a total row', async () => {
+  const lines = ['Name,SKU', 'Total Boiler Cleaner,1001'];
+  assert.equal((await firm.importFile('items', lines)).added, 1);
 });
 
 test('an empty file is refused', async () => {

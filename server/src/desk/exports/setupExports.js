@@ -6,7 +6,6 @@ import {
   defineLongText,
   defineNumber,
   defineText,
-  defineTime,
   joinById,
 } from './columns.js';
 
@@ -64,7 +63,6 @@ export const SETUP_EXPORTS = {
       SKU_COLUMN,
       defineNumber('Quantity', 'quantity'),
       ...ITEM_DETAIL_COLUMNS,
-      defineTime('Last Counted', 'counted_at'),
       defineNumber('As At Movement', 'latest.cursor'),
     ],
     joins: [

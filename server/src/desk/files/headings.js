@@ -1,4 +1,5 @@
 import { getCellText, getColumnLetter } from './cells.js';
+import { HEADING_SEARCH_COLUMN_COUNT } from './limits.js';
 
 /**
  * @typedef {object} Field One value that an import reads from each row.
@@ -31,7 +32,10 @@ function listColumns({ leadingRows, merges }, rowIndex) {
   const rowAbove = leadingRows[rowIndex - 1] ?? [];
   // A row with a single value is a title, and no part of the headings.
   const upperRow = rowAbove.filter(getCellText).length > 1 ? rowAbove : [];
-  const columnCount = Math.max(row.length, upperRow.length);
+  const columnCount = Math.min(
+    Math.max(row.length, upperRow.length),
+    HEADING_SEARCH_COLUMN_COUNT,
+  );
   return Array.from({ length: columnCount }, (_, index) => {
     const text = getCellText(row[index]);
     const textAbove = getCellText(upperRow[index]);

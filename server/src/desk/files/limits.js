@@ -4,8 +4,9 @@ const MAX_FILE_MEGABYTES = 50;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_ROW_COUNT = 500_000;
 
-/** The heading row must be among this many leading rows. */
+// Headings are looked for in this many leading rows and columns.
 export const HEADING_SEARCH_ROW_COUNT = 50;
+export const HEADING_SEARCH_COLUMN_COUNT = 500;
 
 function refuseTooLarge(cause) {
   throw new Refusal({

@@ -4,18 +4,21 @@ import Papa from 'papaparse';
 import { ImportRefusal } from './ImportRefusal.js';
 import {
   HEADING_SEARCH_ROW_COUNT,
+  MAX_ROW_COUNT,
   requireRowCountWithinLimit,
 } from './limits.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINE_FEED = 0x0a;
 
-function countLines(buffer) {
+function countLinesAfterFirst(buffer) {
+  // A final line feed, which takes two bytes in UTF-16, starts no line.
+  const bytes = buffer.subarray(0, -2);
   let lineCount = 0;
-  let index = buffer.indexOf(LINE_FEED);
-  while (index !== -1) {
+  let index = bytes.indexOf(LINE_FEED);
+  while (index !== -1 && lineCount <= MAX_ROW_COUNT) {
     lineCount += 1;
-    index = buffer.indexOf(LINE_FEED, index + 1);
+    index = bytes.indexOf(LINE_FEED, index + 1);
   }
   return lineCount;
 }
@@ -49,7 +52,7 @@ function parseRows(text, delimiter) {
 /** Returns one candidate Sheet for each delimiter that the text might use. */
 export function readDelimitedText(buffer) {
   // Checked on the bytes, because detecting the encoding is slow on a huge file.
-  requireRowCountWithinLimit(countLines(buffer) - HEADING_SEARCH_ROW_COUNT);
+  requireRowCountWithinLimit(countLinesAfterFirst(buffer));
   const text = decodeText(buffer);
   return DELIMITERS.map(delimiter => ({
     name: null,

@@ -1,6 +1,10 @@
 import { refuseFile } from './ImportRefusal.js';
 import { getCellText, getColumnLetter } from './cells.js';
-import { compareHeadingMatches, findHeadingRow } from './headings.js';
+import {
+  compareHeadingMatches,
+  findHeadingRow,
+  normalizeHeading,
+} from './headings.js';
 import {
   requireRowCountWithinLimit,
   requireSizeWithinLimit,
@@ -19,14 +23,15 @@ import { isWorkbook, readWorkbook } from './readWorkbook.js';
 
 const MAX_LISTED_HEADING_LENGTH = 300;
 
-function selectNamedSheet(sheets, sheetName) {
+function listCandidateSheets(sheets, { sheetName, defaultSheetName }) {
+  const expectedName = normalizeHeading(sheetName ?? defaultSheetName);
   const matches = sheets.filter(
-    ({ name }) => name?.trim().toLowerCase() === sheetName.trim().toLowerCase(),
+    ({ name }) => name && normalizeHeading(name) === expectedName,
   );
-  if (matches.length === 0) {
+  if (matches.length === 0 && sheetName) {
     refuseFile(`The file has no sheet called "${sheetName}".`);
   }
-  return matches;
+  return matches.length > 0 ? matches : sheets;
 }
 
 function refuseMissingColumn({
@@ -100,13 +105,16 @@ function requireSingleColumn(field, columns, rows) {
  * Reads a CSV, .xlsx or .xls file and finds the columns that hold `fields`.
  * `columns` is keyed by field name, and `rows` are those below the headings.
  */
-export async function readTable(buffer, { fields, sheetName }) {
+export async function readTable(
+  buffer,
+  { fields, sheetName, defaultSheetName },
+) {
   requireSizeWithinLimit(buffer.length);
   const sheets = isWorkbook(buffer)
     ? await readWorkbook(buffer)
     : readDelimitedText(buffer);
   const { sheet, rowIndex, columnsByField } = chooseHeadingMatch(
-    sheetName ? selectNamedSheet(sheets, sheetName) : sheets,
+    listCandidateSheets(sheets, { sheetName, defaultSheetName }),
     fields,
   );
   const rows = sheet.readRows().slice(rowIndex + 1);

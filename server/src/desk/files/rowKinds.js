@@ -1,8 +1,8 @@
 import { getCellText, isPlaceholder } from './cells.js';
 import { isNumberText } from './numbers.js';
 
-const TOTAL_LABEL =
-  /^((grand |report |sub[- ]?)?totals?( .*)?|.+ total|sum):?$/i;
+const TOTAL_LABEL = /^((grand |report |sub[- ]?)?totals?|sum):?$/i;
+const GROUP_TOTAL_LABEL = /^(grand |sub[- ]?)?totals?:? | total:?$/i;
 const FOOTER =
   /^(page \d|end of |printed\b|generated\b|exported\b|\(?[\d,]+ (rows?|records?|items?)\b|[^:]+: |[^\p{L}\p{N}]+$)/iu;
 const COMMENT = /^# /;
@@ -12,11 +12,16 @@ const MIN_SENTENCE_WORD_COUNT = 4;
 const NON_STOCK_TYPE = /^(service|non-? ?(inventory|stock)|category|bundle)$/i;
 
 /** Whether the row is a total, footer or note, as printed reports have. */
-export function isAnnotationRow(row) {
+export function isAnnotationRow(row, keyText) {
   const labelIndex = row.findIndex(getCellText);
   const label = getCellText(row[labelIndex]);
   const otherCells = row.slice(labelIndex + 1);
-  if (TOTAL_LABEL.test(label)) {
+  // Beside a code, "Total Boiler Cleaner" is an item's name.
+  const hasSeparateKey = keyText !== '' && keyText !== label;
+  if (
+    TOTAL_LABEL.test(label) ||
+    (GROUP_TOTAL_LABEL.test(label) && !hasSeparateKey)
+  ) {
     return hasOnlyNumbers(otherCells);
   }
   if (COMMENT.test(label)) {

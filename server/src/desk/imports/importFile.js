@@ -50,7 +50,11 @@ async function parseFile(buffer, kind, options) {
     IMPORT_KINDS[kind].listFields(options),
     options.column,
   );
-  const table = await readTable(buffer, { fields, sheetName: options.sheet });
+  const table = await readTable(buffer, {
+    fields,
+    sheetName: options.sheet,
+    defaultSheetName: kind,
+  });
   const report = new ImportReport(table);
   return { records: readRecords(table, { fields, options, report }), report };
 }

@@ -78,10 +78,11 @@ function parseRow(row, rowNumber, readers, report) {
 
 /** Returns 'data', 'skipped', 'blankKey' or 'tooWide' for a non-blank row. */
 function classifyRow(row, { table, keyColumn, options }) {
-  if (isAnnotationRow(row)) {
+  const keyText = getCellText(getCell(row, keyColumn));
+  if (isAnnotationRow(row, keyText)) {
     return 'skipped';
   }
-  if (getCellText(getCell(row, keyColumn)) === '') {
+  if (keyText === '') {
     return options.skipBlankCodes || hasOnlyNumbers(row) || isNonStockRow(row)
       ? 'skipped'
       : 'blankKey';
