@@ -128,7 +128,9 @@ CREATE TABLE movements (
   at timestamptz(3) NOT NULL,
   source_id uuid NOT NULL,
   version bigint NOT NULL,
-  PRIMARY KEY (company_id, location_id, item_id, sequence),
+  -- sequence precedes item_id so that a level's recent movements are found
+  -- through movements_item, not by reading its whole history from this index.
+  PRIMARY KEY (company_id, location_id, sequence, item_id),
   UNIQUE (company_id, id),
   FOREIGN KEY (company_id, location_id, item_id) REFERENCES stock_levels,
   FOREIGN KEY (company_id, user_id) REFERENCES users

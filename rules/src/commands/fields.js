@@ -53,3 +53,15 @@ export function createTextSchema({ min = 0, max, label, missingMessage }) {
     )
     .meta({ minLength: min, maxLength: max });
 }
+
+/**
+ * Makes an array schema report only its first invalid element. Zod otherwise
+ * builds an issue for each, which for a long array exhausts time and memory.
+ */
+export function stopAtFirstInvalidElement(arraySchema) {
+  const isInvalid = element => !arraySchema.element.safeParse(element).success;
+  return z.preprocess(input => {
+    const index = Array.isArray(input) ? input.findIndex(isInvalid) : -1;
+    return index === -1 ? input : input.slice(0, index + 1);
+  }, arraySchema);
+}

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { refuseConflict } from '../commands/Refusal.js';
-import { idSchema, itemIdSchema } from '../commands/fields.js';
+import {
+  idSchema,
+  itemIdSchema,
+  stopAtFirstInvalidElement,
+} from '../commands/fields.js';
 import { deriveId } from '../commands/ids.js';
 import { AREA_ROLES } from '../roles.js';
 import { queryByIds } from '../rows/queries.js';
@@ -124,9 +128,9 @@ export const completeStockTake = {
   roles: AREA_ROLES.counts,
   schema: z.object({
     id: idSchema,
-    confirmedUncounted: z
-      .array(itemIdSchema, 'List the uncounted items that were confirmed.')
-      .default([]),
+    confirmedUncounted: stopAtFirstInvalidElement(
+      z.array(itemIdSchema, 'List the uncounted items that were confirmed.'),
+    ).default([]),
   }),
 
   listQueries(rows, { id }, { at }) {

@@ -3,6 +3,7 @@ import { refuseInvalid } from '../commands/Refusal.js';
 import {
   idSchema,
   itemIdSchema,
+  stopAtFirstInvalidElement,
   timeSchema,
   vanIdSchema,
 } from '../commands/fields.js';
@@ -68,10 +69,12 @@ export const submitVanCheck = {
   schema: z.object({
     id: idSchema,
     vanId: vanIdSchema,
-    lines: z
-      .array(lineSchema, 'The check needs its lines.')
-      .min(1, UNANSWERED_MESSAGE)
-      .max(MAX_LINE_COUNT, `A check can have up to ${MAX_LINE_COUNT} lines.`),
+    lines: stopAtFirstInvalidElement(
+      z
+        .array(lineSchema, 'The check needs its lines.')
+        .min(1, UNANSWERED_MESSAGE)
+        .max(MAX_LINE_COUNT, `A check can have up to ${MAX_LINE_COUNT} lines.`),
+    ),
     listAsOf: timeSchema
       .nullish()
       .describe('Items added to the van list after this time need no answer.'),

@@ -1,4 +1,9 @@
-import { COMMANDS, idSchema, timeSchema } from '@brimful/rules';
+import {
+  COMMANDS,
+  idSchema,
+  stopAtFirstInvalidElement,
+  timeSchema,
+} from '@brimful/rules';
 import { z } from 'zod';
 import { applyChanges } from '../changes/applyChanges.js';
 import { parseBatchChange, parseChange } from '../changes/parseChange.js';
@@ -11,25 +16,26 @@ const MAX_BATCH_BYTES = 16 * 1024 * 1024;
 
 const BATCH_ENTRY_MESSAGE = 'Each change needs a key, a method and a path.';
 
+const batchEntrySchema = z.object(
+  {
+    key: z.string(BATCH_ENTRY_MESSAGE),
+    method: z.string(BATCH_ENTRY_MESSAGE),
+    path: z.string(BATCH_ENTRY_MESSAGE),
+    body: z.unknown().optional(),
+  },
+  BATCH_ENTRY_MESSAGE,
+);
+
 const batchSchema = z.object(
   {
-    changes: z
-      .array(
-        z.object(
-          {
-            key: z.string(BATCH_ENTRY_MESSAGE),
-            method: z.string(BATCH_ENTRY_MESSAGE),
-            path: z.string(BATCH_ENTRY_MESSAGE),
-            body: z.unknown().optional(),
-          },
-          BATCH_ENTRY_MESSAGE,
+    changes: stopAtFirstInvalidElement(
+      z
+        .array(batchEntrySchema, 'The batch needs a list of changes.')
+        .max(
+          MAX_BATCH_CHANGE_COUNT,
+          `A batch can have up to ${MAX_BATCH_CHANGE_COUNT} changes.`,
         ),
-        'The batch needs a list of changes.',
-      )
-      .max(
-        MAX_BATCH_CHANGE_COUNT,
-        `A batch can have up to ${MAX_BATCH_CHANGE_COUNT} changes.`,
-      ),
+    ),
   },
   'The body must be a JSON object.',
 );

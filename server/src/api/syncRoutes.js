@@ -1,4 +1,4 @@
-import { TABLES, idSchema } from '@brimful/rules';
+import { TABLES, idSchema, stopAtFirstInvalidElement } from '@brimful/rules';
 import { z } from 'zod';
 import { pullChanges } from '../sync/pullChanges.js';
 import { fetchSettledReceipts } from '../sync/receipts.js';
@@ -37,9 +37,11 @@ const pullResponseSchema = z.object({
 const receiptsRequestSchema = z.object(
   {
     cursor: cursorSchema,
-    ids: z
-      .array(idSchema, 'List the ids of the changes.')
-      .max(MAX_RECEIPT_ID_COUNT, `Send up to ${MAX_RECEIPT_ID_COUNT} ids.`),
+    ids: stopAtFirstInvalidElement(
+      z
+        .array(idSchema, 'List the ids of the changes.')
+        .max(MAX_RECEIPT_ID_COUNT, `Send up to ${MAX_RECEIPT_ID_COUNT} ids.`),
+    ),
   },
   'The body must be a JSON object.',
 );

@@ -7,7 +7,7 @@ const LOCK_TIMEOUT_MS = 5000;
 
 const KEY_REUSED_PROBLEM = {
   status: 422,
-  code: 'key_reused',
+  code: 'idempotency_key_reused',
   detail: 'This Idempotency-Key has already been used for a different change.',
 };
 

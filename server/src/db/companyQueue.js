@@ -6,12 +6,9 @@ const MAX_QUEUED_WRITE_COUNT = 1000;
 
 const queuesByPool = new WeakMap();
 
-export class CompanyBusyError extends Error {
-  constructor(companyId) {
-    super(`The write queue of company ${companyId} is full or timed out.`);
-    this.name = 'CompanyBusyError';
-  }
-}
+export const COMPANY_BUSY_ERROR = new Error(
+  "The company's write queue is full or timed out.",
+);
 
 function getQueues(pool) {
   if (!queuesByPool.has(pool)) {
@@ -24,7 +21,7 @@ function getQueues(pool) {
  * Runs `work` in the company's turn. Writers wait here, without a connection,
  * so that one locked company cannot exhaust the pool.
  *
- * @throws {CompanyBusyError} If the queue is full or `timeoutMs` passes first.
+ * @throws COMPANY_BUSY_ERROR if the queue is full or `timeoutMs` passes first.
  */
 export async function runInCompanyQueue(pool, { companyId, timeoutMs }, work) {
   const queues = getQueues(pool);
@@ -33,13 +30,13 @@ export async function runInCompanyQueue(pool, { companyId, timeoutMs }, work) {
     writeCount: 0,
   };
   if (queue.writeCount >= MAX_QUEUED_WRITE_COUNT) {
-    throw new CompanyBusyError(companyId);
+    throw COMPANY_BUSY_ERROR;
   }
   queues.set(companyId, queue);
   queue.writeCount += 1;
   try {
     const semaphore = timeoutMs
-      ? withTimeout(queue.semaphore, timeoutMs, new CompanyBusyError(companyId))
+      ? withTimeout(queue.semaphore, timeoutMs, COMPANY_BUSY_ERROR)
       : queue.semaphore;
     return await semaphore.runExclusive(work);
   } finally {

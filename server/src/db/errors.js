@@ -1,4 +1,4 @@
-import { CompanyBusyError } from './companyQueue.js';
+import { COMPANY_BUSY_ERROR } from './companyQueue.js';
 
 // SQLSTATE classes: connection, rollback, resources and operator intervention.
 // Codes: read-only standby, idle timeout, connections disabled, lock timeout.
@@ -22,7 +22,7 @@ const DRIVER_CONNECTION_MESSAGE =
 /** Whether `error` means that the database is busy or unreachable. */
 export function isTransientDatabaseError(error) {
   return (
-    error instanceof CompanyBusyError ||
+    error === COMPANY_BUSY_ERROR ||
     error.syscall === 'connect' ||
     TRANSIENT_SQLSTATE.test(error.code) ||
     NETWORK_ERROR_CODES.has(error.code) ||

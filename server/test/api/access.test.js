@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { COMMANDS, ROLES } from '@brimful/rules';
+import { createCompanyKey } from '../../src/desk/companyKeys.js';
 import {
   ApiClient,
   createChange,
@@ -93,6 +94,7 @@ async function sendAloneAndBatched(client, change) {
 }
 
 async function assertUnauthenticated(client, routes) {
+  assert.notEqual(routes.length, 0);
   for (const route of routes) {
     const { status, headers } = await client.sendRequest(
       createEmptyRequest(route),
@@ -138,6 +140,18 @@ test('every route refuses a deactivated user', async () => {
     users: [{ ...firm.manager, active: false }],
   });
   await assertUnauthenticated(manager, protectedRoutes);
+});
+
+test('every app route refuses a desk key', async () => {
+  const { key } = await createCompanyKey(server.pool, ownFirm.firm.company.id);
+  await assertUnauthenticated(new ApiClient(server.url, key), appRoutes);
+});
+
+test("every desk route refuses a manager's token", async () => {
+  await assertUnauthenticated(
+    ownFirm.manager,
+    protectedRoutes.filter(isDeskRoute),
+  );
 });
 
 for (const role of ROLES) {

@@ -1,8 +1,16 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request as createHttpRequest } from 'node:http';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { encodeCursor } from '../../src/http/cursors.js';
 import { createChange, createVanChange } from '../support/apiClient.js';
+import {
+  EDGE_VALUES,
+  listEdgeVariants,
+  urlTextArbitrary,
+  valueArbitrary,
+} from '../support/badValues.js';
 import {
   createActiveFirm,
   getExamplePath,
@@ -27,39 +35,6 @@ const QUERY_PARAMETERS = [
   'status',
   'vanId',
 ];
-
-const EDGE_VALUES = [
-  ...[undefined, null, true, [], [[]], {}, { toString: 1, length: 1 }],
-  ...[-1, 0, 0.0001, 100_000, 2 ** 31, 2 ** 63, 1e308],
-  ...[
-    '',
-    ' ',
-    '\0',
-    'nul \0 text',
-    'lone \ud800',
-    'constructor',
-    'x'.repeat(3000),
-  ],
-  ...['0000-01-01', '2027-02-30', '9999-12-31'],
-  ...['0000-01-01T00:00:00.000Z', '2027-01-01T23:59:60Z'],
-  ...['2000-01-01T00:00:00+23:59', '9999-12-31T23:59:59-23:59'],
-];
-
-const valueArbitrary = fc.oneof(
-  fc.constantFrom(...EDGE_VALUES),
-  fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' }),
-);
-const textArbitrary = fc.oneof(
-  fc
-    .constantFrom(...EDGE_VALUES.filter(value => typeof value !== 'object'))
-    .map(String),
-  fc.string({ unit: 'binary' }),
-  fc.array(valueArbitrary, { maxLength: 4 }).map(encodeCursor),
-);
-const urlTextArbitrary = fc.oneof(
-  textArbitrary.map(text => encodeURIComponent(text.toWellFormed())),
-  fc.constantFrom('%', '%zz', '%ff', '%ed%a0%80'),
-);
 
 const server = await startServerWithRouteTable();
 after(server.stop);
@@ -91,13 +66,6 @@ function checkRequests(arbitraries, createRequest) {
       assertRequestHandled(createRequest(...values)),
     ),
     { seed: SEED, numRuns: 200 },
-  );
-}
-
-/** Returns copies of `value`, with each nested value replaced by each edge value. */
-function listEdgeVariants(value) {
-  return listValuePaths(value).flatMap(path =>
-    EDGE_VALUES.map(edgeValue => replaceValueAtPath(value, path, edgeValue)),
   );
 }
 
@@ -268,6 +236,21 @@ for (const { name, text, expectedStatus } of UNREADABLE_BODIES) {
     assert.equal(body.status, expectedStatus);
   });
 }
+
+test('a body past the size limit gets 413 before it is uploaded', async t => {
+  const request = createHttpRequest(`${server.url}/batch`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${manager.token}`,
+      'content-type': 'application/json',
+      'content-length': 17 * 1024 * 1024,
+    },
+  });
+  t.after(() => request.destroy());
+  request.flushHeaders();
+  const [response] = await once(request, 'response');
+  assert.equal(response.statusCode, 413);
+});
 
 test('a write with no Idempotency-Key gets 422', async () => {
   const { body } = await manager.sendRequest({

@@ -78,7 +78,7 @@ test('a key reused with another body gets 422', async () => {
     ...change,
     body: { ...change.body, qty: 3 },
   });
-  assert.deepEqual([status, body.code], [422, 'key_reused']);
+  assert.deepEqual([status, body.code], [422, 'idempotency_key_reused']);
   assert.equal(await fetchBoxQuantity(firm, engineer), 4);
 });
 

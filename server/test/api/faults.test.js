@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import {
-  CompanyBusyError,
+  COMPANY_BUSY_ERROR,
   runInCompanyQueue,
 } from '../../src/db/companyQueue.js';
 import { createFirmClients, createVanChange } from '../support/apiClient.js';
 import { holdCompanyLock } from '../support/companyState.js';
 import { runMaintenanceSql } from '../support/database.js';
+import { signInOverHttp } from '../support/signIn.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -32,6 +33,7 @@ test("writers waiting on one company's lock stall nobody else", async () => {
   try {
     await lock.waitForBlockedWriter();
     await locked.engineer.pullPage();
+    await signInOverHttp(server, locked.firm.manager.email);
     await other.engineer.fetchBody(createVanChange(other.firm, 'use', 1));
     const { rows } = await server.pool.query(
       `SELECT count(*) FROM pg_stat_activity
@@ -65,7 +67,7 @@ test('a write that times out in the queue never runs', async t => {
   const work = t.mock.fn();
   await assert.rejects(
     runInCompanyQueue(server.pool, options, work),
-    CompanyBusyError,
+    COMPANY_BUSY_ERROR,
   );
   finishWrites();
   await Promise.all(runningWrites);
