@@ -9,10 +9,10 @@ export function queryLevelsAt(locationId) {
 }
 
 /**
- * Returns the ids of the items that an open take covers and nobody has counted.
- * A retired item is covered only while the location has some.
+ * Returns the ids of the items that an open take has to count. A retired item
+ * is covered only while the location has some.
  */
-export function listUncountedItemIds(rows, take) {
+export function listCoveredItemIds(rows, take) {
   if (take.kind === 'spot' || take.status !== 'open') {
     return [];
   }
@@ -21,10 +21,13 @@ export function listUncountedItemIds(rows, take) {
     .filter(
       level => level.quantity > 0 || rows.get('items', level.itemId).active,
     )
-    .map(level => level.itemId)
-    .filter(
-      itemId => !rows.get('countLines', { stockTakeId: take.id, itemId }),
-    );
+    .map(level => level.itemId);
+}
+
+export function listUncountedItemIds(rows, take) {
+  return listCoveredItemIds(rows, take).filter(
+    itemId => !rows.get('countLines', { stockTakeId: take.id, itemId }),
+  );
 }
 
 export function getVariance(line) {

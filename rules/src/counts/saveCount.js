@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { describeItemQuantity } from '../commands/descriptions.js';
-import { idSchema, itemIdSchema } from '../commands/fields.js';
+import { idSchema, itemIdSchema, timeSchema } from '../commands/fields.js';
 import { refuseAlreadySaved, requireRow } from '../commands/guards.js';
 import { deriveId } from '../commands/ids.js';
 import { quantitySchema, requireQuantityFitsUnit } from '../quantities.js';
@@ -26,6 +26,13 @@ function listSurvivingCounts(line, { replaces }, user) {
   return line.counts.filter(count =>
     replaces ? count.id !== replaces : count.countedBy !== user.id,
   );
+}
+
+/** A figure can be saved later than it was entered, but never dated after `at`. */
+function getEntryTime({ countedAt }, at) {
+  return new Date(
+    Math.min(Date.parse(countedAt ?? at), Date.parse(at)),
+  ).toISOString();
 }
 
 function buildLine(rows, take, itemId, counts) {
@@ -59,6 +66,9 @@ export const saveCount = {
     stockTakeId: idSchema,
     itemId: itemIdSchema,
     counted: quantitySchema.nullable().describe('Null clears the count.'),
+    countedAt: timeSchema
+      .nullish()
+      .describe('When the figure was entered, if before the change was made.'),
     replaces: idSchema
       .nullish()
       .describe('The id of the line, or of the count, that the user saw.'),
@@ -69,7 +79,8 @@ export const saveCount = {
       ),
   }),
 
-  listQueries(rows, { stockTakeId, itemId }, { at }) {
+  listQueries(rows, args, { at }) {
+    const { stockTakeId, itemId } = args;
     const queries = [
       queryByIds('stockTakes', stockTakeId),
       queryByIds('items', itemId),
@@ -81,7 +92,10 @@ export const saveCount = {
     }
     const counts =
       rows.get('countLines', { stockTakeId, itemId })?.counts ?? [];
-    const [since] = [at, ...counts.map(count => count.countedAt)].sort();
+    const [since] = [
+      getEntryTime(args, at),
+      ...counts.map(count => count.countedAt),
+    ].sort();
     return [
       ...queries,
       ...listLevelQueries({
@@ -107,7 +121,7 @@ export const saveCount = {
       requireQuantityFitsUnit('counted', counted, item);
       const countedAt =
         previousCounts.find(count => count.id === args.sameTimeAs)?.countedAt ??
-        at;
+        getEntryTime(args, at);
       counts.push({ id, counted, countedBy: user.id, countedAt });
       counts.sort((a, b) => compareTimes(a.countedAt, b.countedAt));
     }
