@@ -30,7 +30,11 @@ export {
 } from './stock/reorders.js';
 export * from './time.js';
 export * from './tools/dueDates.js';
-export { canHoldTools, canReturnTool } from './tools/toolActions.js';
+export {
+  canBookToolOut,
+  canHoldTools,
+  canReturnTool,
+} from './tools/toolActions.js';
 export { MAX_TOOL_NOTE_LENGTH } from './tools/updateTool.js';
 export * from './units.js';
 export { canCorrectEvent } from './vans/correctVanEvent.js';

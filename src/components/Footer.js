@@ -20,10 +20,12 @@ export function Footer({ primary, secondary, error, children }) {
       <View style={styles.content}>
         {error ? <Notice tone="danger" message={error} /> : null}
         {children}
-        <ButtonRow>
-          {secondary && <Button variant="outlined" {...secondary} />}
-          {primary && <Button {...primary} />}
-        </ButtonRow>
+        {(primary || secondary) && (
+          <ButtonRow>
+            {secondary && <Button variant="outlined" {...secondary} />}
+            {primary && <Button {...primary} />}
+          </ButtonRow>
+        )}
       </View>
     </View>
   );

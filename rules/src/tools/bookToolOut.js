@@ -4,6 +4,7 @@ import { createIdSchema, idSchema } from '../commands/fields.js';
 import { requireRow } from '../commands/guards.js';
 import { AREA_ROLES } from '../roles.js';
 import { queryByIds } from '../rows/queries.js';
+import { canBookToolOut } from './toolActions.js';
 import {
   describeTool,
   getToolOrderingKey,
@@ -18,7 +19,7 @@ function requireAvailable(tool) {
   if (tool.status === 'out_of_service') {
     refuseConflict('out_of_service', 'This tool is out of service.');
   }
-  if (!tool.active) {
+  if (!canBookToolOut(tool)) {
     refuseConflict('tool_retired', 'This tool has been retired.');
   }
 }

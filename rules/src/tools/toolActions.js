@@ -13,6 +13,10 @@ export function canHoldTools(user) {
   return user.active && canAccessArea(user.role, 'tools');
 }
 
+export function canBookToolOut(tool) {
+  return tool.active && tool.status === 'available';
+}
+
 export function canReturnTool(user, tool) {
   return tool.status === 'out' && isOwnerOrManager(user, tool.holderId);
 }

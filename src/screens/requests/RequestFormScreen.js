@@ -1,0 +1,88 @@
+import { describeItemQuantity, parseTypedQuantity } from '@brimful/rules';
+import { useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
+import { Card, Footer, Screen, showToast } from '../../components/index.js';
+import { useRow, useSave } from '../../store/index.js';
+import { useLeaveGuard } from '../shared/useLeaveGuard.js';
+import { RequestFields } from './RequestFields.js';
+
+const RAISE_MODE = {
+  command: 'raiseRequest',
+  title: 'New request',
+  submitLabel: 'Raise request',
+  successMessage: 'Request raised',
+};
+const EDIT_MODE = {
+  command: 'updateRequest',
+  title: 'Edit request',
+  submitLabel: 'Save changes',
+  successMessage: 'Request updated',
+};
+
+function getInitialValues(request, itemId) {
+  return {
+    itemId: request?.itemId ?? itemId ?? null,
+    quantityText: String(request?.qty ?? 1),
+    neededBy: request?.neededBy ?? null,
+    note: request?.note ?? '',
+  };
+}
+
+export function RequestFormScreen({ navigation, route }) {
+  const { requestId, itemId } = route.params ?? {};
+  const mode = requestId ? EDIT_MODE : RAISE_MODE;
+  const request = useRow('requests', requestId);
+  const [initialValues] = useState(() => getInitialValues(request, itemId));
+  const [values, setValues] = useState(initialValues);
+  const item = useRow('items', values.itemId);
+  const { save, createId, problem, fieldErrors, clearErrors } = useSave();
+  const hasEdits = !shallow(values, initialValues);
+  const { dialog, leaveScreen } = useLeaveGuard(hasEdits);
+
+  function handleChange(edits) {
+    clearErrors();
+    setValues(current => ({ ...current, ...edits }));
+  }
+
+  async function handleSubmit() {
+    // A new revision would make the server refuse an approval that is on its way.
+    if (requestId && !hasEdits) {
+      leaveScreen();
+      return;
+    }
+    const { quantityText, ...fields } = values;
+    const qty = parseTypedQuantity(quantityText, item?.unit ?? '').quantity;
+    const id = requestId ?? createId();
+    const { isSaved } = await save(mode.command, { id, qty, ...fields });
+    if (isSaved) {
+      leaveScreen();
+      showToast(mode.successMessage, {
+        detail: describeItemQuantity(item, qty),
+      });
+    }
+  }
+
+  return (
+    <Screen
+      title={mode.title}
+      onBack={navigation.goBack}
+      footer={
+        <Footer
+          error={problem?.field ? null : problem?.detail}
+          secondary={{ label: 'Cancel', onPress: navigation.goBack }}
+          primary={{ label: mode.submitLabel, onPress: handleSubmit }}
+        />
+      }
+    >
+      <Card>
+        <RequestFields
+          item={item}
+          values={values}
+          fieldErrors={fieldErrors}
+          onChange={handleChange}
+        />
+      </Card>
+      {dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import {
+  CardHeader,
+  Dialog,
+  Field,
+  SegmentedSwitch,
+  TextField,
+} from '../../components/index.js';
+import { useCurrentUser, useRow } from '../../store/index.js';
+import { useToolSave } from './useToolSave.js';
+
+const USABLE_QUESTION = 'Can it still be used?';
+const USABLE_OPTIONS = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
+];
+
+export function BookInDialog({ tool, onClose }) {
+  const user = useCurrentUser();
+  const holder = useRow('users', tool.holderId);
+  const [usable, setUsable] = useState(null);
+  const [fault, setFault] = useState('');
+  const { saveAndClose, fieldErrors, clearErrors, getDialogError } =
+    useToolSave(tool, onClose);
+
+  function handleUsableChange(value) {
+    clearErrors();
+    setUsable(value);
+  }
+
+  function handleFaultChange(text) {
+    clearErrors();
+    setFault(text);
+  }
+
+  function handleConfirm() {
+    const args = {
+      id: tool.id,
+      action: 'book_in',
+      loanId: tool.loanId,
+      usable,
+    };
+    saveAndClose(
+      'updateTool',
+      usable ? args : { ...args, fault },
+      usable ? 'Booked in' : 'Booked in as out of service',
+    );
+  }
+
+  return (
+    <Dialog
+      title="Book in"
+      error={getDialogError('usable', 'fault')}
+      confirm={{ label: 'Book in', onPress: handleConfirm }}
+      onClose={onClose}
+    >
+      <CardHeader
+        title={tool.name}
+        subtitle={
+          holder.id === user.id
+            ? tool.assetTag
+            : `${tool.assetTag} · With ${holder.displayName}`
+        }
+      />
+      <Field label={USABLE_QUESTION} error={fieldErrors.usable}>
+        <SegmentedSwitch
+          label={USABLE_QUESTION}
+          options={USABLE_OPTIONS}
+          value={usable}
+          onChange={handleUsableChange}
+        />
+      </Field>
+      {usable === false && (
+        <TextField
+          autoFocus
+          multiline
+          label="Fault"
+          placeholder="What is wrong with it?"
+          hint="It stays out of service until a manager clears this."
+          value={fault}
+          error={fieldErrors.fault}
+          onChangeText={handleFaultChange}
+        />
+      )}
+    </Dialog>
+  );
+}
