@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { parseTypedQuantity } from '@brimful/rules';
-import { CheckIcon } from '../theme/icons.js';
+import { CheckIcon, CloseIcon } from '../theme/icons.js';
 import { colors, radii, sizes, spacing, tones } from '../theme/tokens.js';
 import { CheckMark } from './CheckMark.js';
 import { FieldError } from './Field.js';
@@ -39,11 +39,25 @@ function TickStrip({ label, ticked, onPress }) {
   );
 }
 
+function RemoveStrip({ label, onPress }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Remove ${label}`}
+      onPress={onPress}
+      style={({ pressed }) => [styles.strip, pressed && styles.pressed]}
+    >
+      <Icon icon={CloseIcon} color={colors.slate} />
+    </Pressable>
+  );
+}
+
 /**
  * A line of a count, check or load. With `onToggleTick` the strip is a
  * checkbox; without, it only shows `ticked`, which defaults to whether the row
  * holds a quantity. `children` (tags, an unsent mark) go under `detail`. Other
- * props, including `ref`, go to the QuantityStepper.
+ * props, including `ref`, go to the QuantityStepper. With `onRemove` the strip
+ * is a button that removes the line.
  */
 export function StepperRow({
   title,
@@ -54,6 +68,7 @@ export function StepperRow({
   error,
   ticked,
   onToggleTick,
+  onRemove,
   highlighted = false,
   readOnly = false,
   children,
@@ -64,11 +79,15 @@ export function StepperRow({
   const message = parsed.error ?? error;
   return (
     <View style={[styles.row, highlighted && styles.highlighted]}>
-      <TickStrip
-        label={title}
-        ticked={ticked ?? parsed.quantity !== null}
-        onPress={readOnly ? undefined : onToggleTick}
-      />
+      {onRemove ? (
+        <RemoveStrip label={title} onPress={onRemove} />
+      ) : (
+        <TickStrip
+          label={title}
+          ticked={ticked ?? parsed.quantity !== null}
+          onPress={readOnly ? undefined : onToggleTick}
+        />
+      )}
       <View style={styles.body}>
         <Text variant="bodyStrong">{title}</Text>
         <View style={styles.columns}>
