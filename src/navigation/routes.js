@@ -6,18 +6,26 @@ import { RequestFormScreen } from '../screens/requests/RequestFormScreen.js';
 import { RequestsScreen } from '../screens/requests/RequestsScreen.js';
 import { ToolDetailScreen } from '../screens/tools/ToolDetailScreen.js';
 import { ToolsScreen } from '../screens/tools/ToolsScreen.js';
-import { MoreIcon, ToolIcon } from '../theme/icons.js';
+import { LoadPartScreen } from '../screens/van/LoadPartScreen.js';
+import { UsePartScreen } from '../screens/van/UsePartScreen.js';
+import { VanDetailScreen } from '../screens/van/VanDetailScreen.js';
+import { VanScreen } from '../screens/van/VanScreen.js';
+import { MoreIcon, ToolIcon, VanIcon } from '../theme/icons.js';
 
 // A route with an `area` exists only for the roles that AREA_ROLES lists.
 
 /** In display order: Home, Counts, Van, Tools, More. */
 export const TAB_ROUTES = [
+  { name: 'Van', component: VanScreen, icon: VanIcon, area: 'van' },
   { name: 'Tools', component: ToolsScreen, icon: ToolIcon, area: 'tools' },
   { name: 'More', component: MoreScreen, icon: MoreIcon },
 ];
 
 /** Screens that open over the tabs. */
 export const STACK_ROUTES = [
+  { name: 'VanDetail', component: VanDetailScreen, area: 'van' },
+  { name: 'UsePart', component: UsePartScreen, area: 'van' },
+  { name: 'LoadPart', component: LoadPartScreen, area: 'van' },
   { name: 'ToolDetail', component: ToolDetailScreen, area: 'tools' },
   { name: 'Requests', component: RequestsScreen, area: 'requests' },
   { name: 'RequestForm', component: RequestFormScreen, area: 'requests' },

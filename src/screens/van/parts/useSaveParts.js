@@ -1,0 +1,62 @@
+import { describeItemQuantity, parseTypedQuantity } from '@brimful/rules';
+import { useState } from 'react';
+import { showToast } from '../../../components/index.js';
+import { useRowReader, useSave } from '../../../store/index.js';
+import { formatCount } from '../../../utils/formatText.js';
+import { useScrollToRow } from '../useScrollToRow.js';
+
+/**
+ * Saves PartLines as van events: all of them or none. Spread `listProps` on the
+ * PartList, which then shows and scrolls to a refused line.
+ *
+ * `saveParts(partLines, { fields, savedMessage, draftKey })` resolves to whether
+ * they were saved. `fields` holds the arguments that the events share.
+ */
+export function useSaveParts() {
+  const rows = useRowReader();
+  const { saveAll, createId, isSaving, fieldErrors, problem, clearErrors } =
+    useSave();
+  const [refusedItemId, setRefusedItemId] = useState(null);
+  const [scrollProps, scrollToRow] = useScrollToRow();
+
+  function toRequest({ itemId, text }, fields) {
+    const unit = rows.get('items', itemId)?.unit ?? '';
+    const qty = parseTypedQuantity(text, unit).quantity;
+    return {
+      command: 'recordVanEvent',
+      args: { ...fields, id: createId(), itemId, qty },
+    };
+  }
+
+  function describeEvents(events) {
+    const [{ itemId, qty }] = events;
+    return events.length === 1
+      ? describeItemQuantity(rows.get('items', itemId), qty)
+      : formatCount(events.length, 'item');
+  }
+
+  async function saveParts(partLines, { fields, savedMessage, draftKey }) {
+    const outcome = await saveAll(
+      partLines.map(line => toRequest(line, fields)),
+      { clearDraft: draftKey },
+    );
+    if (outcome.isSaved) {
+      showToast(savedMessage, { detail: describeEvents(outcome.results) });
+    } else if (outcome.problem?.field === 'jobRef') {
+      scrollProps.ref.current?.scrollToOffset({ offset: 0 });
+    } else if (outcome.problem) {
+      setRefusedItemId(partLines[outcome.index].itemId);
+      scrollToRow(outcome.index);
+    }
+    return outcome.isSaved;
+  }
+
+  return {
+    saveParts,
+    isSaving,
+    clearErrors,
+    jobRefError: fieldErrors.jobRef,
+    formError: fieldErrors.qty || fieldErrors.jobRef ? null : problem?.detail,
+    listProps: { ...scrollProps, refusedItemId, lineError: fieldErrors.qty },
+  };
+}
