@@ -1,4 +1,5 @@
 export * from './catalogue/barcodes.js';
+export { canLinkBarcodes } from './catalogue/linkBarcode.js';
 export * from './commands/Refusal.js';
 export * from './commands/descriptions.js';
 export * from './commands/fields.js';

@@ -11,7 +11,7 @@
  * @property {(query: {cursor: string, ids: string[]}) => Promise<{receipts: Receipt[]}>} fetchReceipts
  *   The receipts, among up to MAX_RECEIPT_ID_COUNT `ids`, of the changes that
  *   the rows up to `cursor` include.
- * @property {(query: {feed: string, id?: string, search?: string, after?: string}) => Promise<{rows: object[], next: ?string}>} fetchHistory
+ * @property {(query: {feed: string, id?: string, search?: string, filterId?: string, after?: string}) => Promise<{rows: object[], next: ?string}>} fetchHistory
  *   One page of a feed in HISTORY_FEEDS, newest first.
  *
  * @typedef {{id: string, command: string, args: object, at: string}} Change

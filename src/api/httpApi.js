@@ -99,10 +99,16 @@ export function createHttpApi(options) {
         url: '/sync/receipts',
         data: { cursor, ids },
       }),
-    fetchHistory: ({ feed, id, search, after }) =>
-      fetchJson({
-        url: fillPath(HISTORY_FEEDS[feed].path, { id }).path,
-        params: { search: search || undefined, after },
-      }),
+    fetchHistory: ({ feed, id, search, filterId, after }) => {
+      const { path, filterField } = HISTORY_FEEDS[feed];
+      return fetchJson({
+        url: fillPath(path, { id }).path,
+        params: {
+          search: search || undefined,
+          after,
+          ...(filterId && { [filterField]: filterId }),
+        },
+      });
+    },
   };
 }

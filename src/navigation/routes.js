@@ -1,4 +1,6 @@
 import { canAccessArea } from '@brimful/rules';
+import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen.js';
+import { ItemDetailScreen } from '../screens/catalogue/ItemDetailScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 import { SyncQueueScreen } from '../screens/more/SyncQueueScreen.js';
 import { RequestDetailScreen } from '../screens/requests/RequestDetailScreen.js';
@@ -26,6 +28,8 @@ export const STACK_ROUTES = [
   { name: 'VanDetail', component: VanDetailScreen, area: 'van' },
   { name: 'UsePart', component: UsePartScreen, area: 'van' },
   { name: 'LoadPart', component: LoadPartScreen, area: 'van' },
+  { name: 'Catalogue', component: CatalogueScreen, area: 'catalogue' },
+  { name: 'ItemDetail', component: ItemDetailScreen, area: 'catalogue' },
   { name: 'ToolDetail', component: ToolDetailScreen, area: 'tools' },
   { name: 'Requests', component: RequestsScreen, area: 'requests' },
   { name: 'RequestForm', component: RequestFormScreen, area: 'requests' },

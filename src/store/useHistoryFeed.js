@@ -14,8 +14,8 @@ import { useSyncStatus } from './useSyncStatus.js';
 
 const SEARCH_DEBOUNCE_MS = 300;
 
-function selectLocalRows(rows, feed, id, search) {
-  return selectFeedRows(rows, { feed, id, search });
+function selectLocalRows(rows, feed, id, search, filterId) {
+  return selectFeedRows(rows, { feed, id, search, filterId });
 }
 
 /** The phone's copy of a row wins, as it includes unsent changes. */
@@ -32,13 +32,14 @@ function mergeRows(feed, serverRows, localRows) {
  * the server's as they arrive. Call `loadMore` at the end of the list, and to
  * try again after an `error`. While `isOffline`, older rows are unavailable.
  */
-export function useHistoryFeed({ feed, id, search = '' }) {
+export function useHistoryFeed({ feed, id, search = '', filterId }) {
   const engine = useEngine();
   const isOffline = useSyncStatus(status => status.isOffline);
-  const localRows = useRows(selectLocalRows, feed, id, search);
+  const localRows = useRows(selectLocalRows, feed, id, search, filterId);
   const pager = useMemo(
-    () => createHistoryPager(engine.fetchHistory, { feed, id, search }),
-    [engine, feed, id, search],
+    () =>
+      createHistoryPager(engine.fetchHistory, { feed, id, search, filterId }),
+    [engine, feed, id, search, filterId],
   );
   const {
     rows: serverRows,

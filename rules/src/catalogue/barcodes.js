@@ -24,6 +24,11 @@ export function normalizeBarcode(code) {
     : text.toUpperCase();
 }
 
+/** Returns a normalised barcode as its label prints it, without GTIN-14 padding. */
+export function formatBarcode(barcode) {
+  return GTIN.test(barcode) ? barcode.replace(/^(0{6}|0{1,2})/, '') : barcode;
+}
+
 /** Items keep a barcode as the desk wrote it, so look up each spelling. */
 export function listBarcodeSpellings(code) {
   const barcode = normalizeBarcode(code);

@@ -69,6 +69,10 @@ export const linkBarcode = {
   },
 };
 
+export function canLinkBarcodes(user) {
+  return linkBarcode.roles.includes(user.role);
+}
+
 export const unlinkBarcode = {
   route: { method: 'POST', path: '/barcodes/unlink' },
   table: 'itemBarcodes',

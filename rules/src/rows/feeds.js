@@ -20,11 +20,12 @@ export function sortFeedRows(feed, feedRows) {
 }
 
 /** Returns the part of a feed that `rows` holds, newest first. */
-export function selectFeedRows(rows, { feed, id, search }) {
-  const { table, parentField, searchField } = HISTORY_FEEDS[feed];
+export function selectFeedRows(rows, { feed, id, search, filterId }) {
+  const { table, parentField, searchField, filterField } = HISTORY_FEEDS[feed];
   const term = searchField && search?.trim().toLowerCase();
   const feedRows = rows
     .select({ table, where: parentField ? { [parentField]: id } : {} })
+    .filter(row => !filterId || row[filterField] === filterId)
     .filter(row => !term || row[searchField].toLowerCase().includes(term));
   return sortFeedRows(feed, feedRows);
 }

@@ -30,7 +30,8 @@ export function isRowSynced(table, row, user) {
 /**
  * Full history, paged from the server, newest first by the table's retention
  * field. `:id` is a row of `parentTable`, matched against `parentField`;
- * `?search=` matches part of `searchField`, ignoring case.
+ * `?search=` matches part of `searchField`, ignoring case; a query parameter
+ * named after `filterField` keeps the rows that have that id in it.
  */
 export const HISTORY_FEEDS = {
   vanEvents: {
@@ -44,6 +45,7 @@ export const HISTORY_FEEDS = {
     table: 'movements',
     parentTable: 'items',
     parentField: 'itemId',
+    filterField: 'locationId',
   },
   toolEvents: {
     path: '/tools/:id/events',

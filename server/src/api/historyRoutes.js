@@ -35,13 +35,16 @@ async function requireParentRow(pool, companyId, table, id) {
 }
 
 async function readHistory(pool, feed, { session, params, query: options }) {
-  const { table, parentTable, parentField, searchField } = feed;
+  const { table, parentTable, parentField, searchField, filterField } = feed;
   const { user, company } = session;
   const { search, after, limit } = options;
   const query = { table, where: getVisibilityFilter(table, user) };
   if (parentTable) {
     await requireParentRow(pool, company.id, parentTable, params.id);
     query.where[parentField] = params.id;
+  }
+  if (filterField && options[filterField]) {
+    query.where[filterField] = options[filterField];
   }
   if (search) {
     query.buildConditions = parameters => [
@@ -59,7 +62,7 @@ async function readHistory(pool, feed, { session, params, query: options }) {
 /** Adds a route for each of the rules' HISTORY_FEEDS. */
 export async function addHistoryRoutes(app, { pool }) {
   for (const feed of Object.values(HISTORY_FEEDS)) {
-    const { path, table, parentTable, searchField } = feed;
+    const { path, table, parentTable, searchField, filterField } = feed;
     app.get(path, {
       config: { roles: TABLES[table].roles },
       schema: {
@@ -68,7 +71,10 @@ export async function addHistoryRoutes(app, { pool }) {
           table,
           orderBy: getHistoryOrder(table),
           defaultLimit: DEFAULT_LIMIT,
-        }).extend(searchField ? { search: searchSchema.optional() } : {}),
+        }).extend({
+          ...(searchField && { search: searchSchema.optional() }),
+          ...(filterField && { [filterField]: idSchema.optional() }),
+        }),
         response: describePageResponses(createRowSchema(table)),
       },
       handler: request => readHistory(pool, feed, request),

@@ -16,6 +16,7 @@ import {
 import { CatalogueIcon, ManageIcon, RequestIcon } from '../../theme/icons.js';
 import { ROLE_LABELS } from '../../utils/roleLabels.js';
 import { AccountSettings } from './AccountSettings.js';
+import { CameraRefusalNotice } from './CameraRefusalNotice.js';
 import { ChangeCard } from './ChangeCard.js';
 import { DemoSettings } from './DemoSettings.js';
 import { SyncStatusCard } from './SyncStatusCard.js';
@@ -60,6 +61,7 @@ export function MoreScreen({ navigation }) {
           ),
         )}
       </Card>
+      <CameraRefusalNotice />
 
       <SectionHeading
         title="Sync queue"

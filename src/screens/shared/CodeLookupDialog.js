@@ -1,4 +1,4 @@
-import { COMMANDS } from '@brimful/rules';
+import { canLinkBarcodes } from '@brimful/rules';
 import { useState } from 'react';
 import {
   Dialog,
@@ -42,7 +42,7 @@ function ToolTagDialog({ tool, cancelLookup }) {
 }
 
 function UnknownCodeDialog({ code, requestSecondRead, cancelLookup }) {
-  const canLink = COMMANDS.linkBarcode.roles.includes(useCurrentUser().role);
+  const canLink = canLinkBarcodes(useCurrentUser());
   return (
     <Dialog
       title="Barcode not recognised"

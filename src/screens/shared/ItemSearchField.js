@@ -3,8 +3,9 @@ import { WedgeSearchField } from './WedgeSearchField.js';
 import { useItemScanning } from './useItemScanning.js';
 
 /**
- * A search field that calls `onScanItem({ item, packSize })` for a scanned item,
- * which may be retired. It opens modals, so it cannot be used inside one.
+ * A search field that calls `onScanItem({ item, packSize, source })`. The item
+ * may be retired; `source` is 'camera' or 'keyboard'. It opens modals, so it
+ * cannot be used inside one. Other props, including `ref`, go to the input.
  */
 export function ItemSearchField({
   label = ITEM_SEARCH_LABEL,

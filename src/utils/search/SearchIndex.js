@@ -5,7 +5,7 @@ import { findApproximateMatches, findMatches } from './findMatches.js';
 import { selectBest } from './selectBest.js';
 
 const RECORDS_PER_SLICE = 1000;
-const DEFAULT_RESULT_LIMIT = 100;
+export const DEFAULT_RESULT_LIMIT = 100;
 const MAX_QUERY_LENGTH = 200;
 
 /**

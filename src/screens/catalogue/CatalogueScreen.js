@@ -1,0 +1,81 @@
+import { memo, useCallback, useDeferredValue, useRef, useState } from 'react';
+import {
+  Card,
+  CardHeader,
+  List,
+  Screen,
+  Text,
+  Toolbar,
+} from '../../components/index.js';
+import { useCurrentVan, useItemList } from '../../store/index.js';
+import { CatalogueIcon } from '../../theme/icons.js';
+import { DEFAULT_RESULT_LIMIT } from '../../utils/search/SearchIndex.js';
+import { NO_MATCHING_ITEMS } from '../shared/ItemOptionList.js';
+import { ItemSearchField } from '../shared/ItemSearchField.js';
+import { LevelFreshness } from './LevelFreshness.js';
+import { LevelSummary } from './LevelSummary.js';
+
+const NO_ITEMS = {
+  icon: CatalogueIcon,
+  title: 'No items yet',
+  message: 'Your office brings the catalogue in from the desk system.',
+};
+
+const ItemCard = memo(function ItemCard({ item, vanId, onOpen }) {
+  return (
+    <Card onPress={() => onOpen(item)}>
+      <CardHeader title={item.name} subtitle={item.sku} />
+      <LevelSummary item={item} vanId={vanId} />
+    </Card>
+  );
+});
+
+export function CatalogueScreen({ navigation }) {
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text).trim();
+  const items = useItemList(query);
+  const vanId = useCurrentVan()?.id;
+  const listRef = useRef(null);
+  const isTruncated = query !== '' && items.length === DEFAULT_RESULT_LIMIT;
+
+  const openItem = useCallback(
+    item => navigation.navigate('ItemDetail', { itemId: item.id }),
+    [navigation],
+  );
+  const renderItem = useCallback(
+    ({ item }) => <ItemCard item={item} vanId={vanId} onOpen={openItem} />,
+    [vanId, openItem],
+  );
+
+  function handleChangeText(nextText) {
+    setText(nextText);
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <Screen title="Catalogue" onBack={navigation.goBack} scroll={false}>
+      <Toolbar>
+        <ItemSearchField
+          value={text}
+          onChangeText={handleChangeText}
+          onScanItem={({ item }) => openItem(item)}
+        />
+      </Toolbar>
+      <List
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        header={items.length > 0 && <LevelFreshness />}
+        footer={
+          isTruncated && (
+            <Text variant="detail" muted>
+              These are the closest matches. Add a size or a word to narrow them
+              down.
+            </Text>
+          )
+        }
+        empty={query === '' ? NO_ITEMS : NO_MATCHING_ITEMS}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { getLevelQuantity, sumQuantities } from '@brimful/rules';
+import { compareText } from '../../utils/compareText.js';
+
+const MAX_LISTED_SITE_COUNT = 2;
+
+function compareNames(first, second) {
+  return compareText(first.name, second.name);
+}
+
+/** A site is an active shop or yard. */
+function selectSites(rows) {
+  return rows
+    .select({
+      table: 'locations',
+      where: { kind: ['shop', 'yard'], active: true },
+    })
+    .sort(compareNames);
+}
+
+/**
+ * Returns up to three `{ label, quantity }`: the sites, totalled if there are
+ * many, and the van `vanId`. It reads by key, so it is cheap enough for a list row.
+ */
+export function selectLevelSummary(rows, itemId, vanId) {
+  const siteLevels = selectSites(rows).map(site => ({
+    label: site.name,
+    quantity: getLevelQuantity(rows, site.id, itemId),
+  }));
+  const total = sumQuantities(siteLevels.map(({ quantity }) => quantity));
+  const summary =
+    siteLevels.length > MAX_LISTED_SITE_COUNT
+      ? [{ label: 'In stores', quantity: total }]
+      : siteLevels;
+  if (vanId) {
+    summary.push({
+      label: 'My van',
+      quantity: getLevelQuantity(rows, vanId, itemId),
+    });
+  }
+  return summary;
+}
+
+/**
+ * Returns `{ location, level, fullQty }` wherever the item has a level: the van
+ * `vanId`, then shops and yards, then other vans. A retired location is listed
+ * only while it holds stock.
+ */
+export function selectItemLevels(rows, itemId, vanId) {
+  const getRank = ({ id, kind }) =>
+    id === vanId ? -1 : Number(kind === 'van');
+  return rows
+    .select({ table: 'stockLevels', where: { itemId } })
+    .map(level => ({
+      level,
+      location: rows.get('locations', level.locationId),
+      fullQty: rows.get('vanListItems', { vanId: level.locationId, itemId })
+        ?.fullQty,
+    }))
+    .filter(({ location, level }) => location.active || level.quantity > 0)
+    .sort(
+      (a, b) =>
+        getRank(a.location) - getRank(b.location) ||
+        compareNames(a.location, b.location),
+    );
+}
+
+export function selectLinkedBarcodes(rows, itemId) {
+  return rows
+    .select({ table: 'itemBarcodes', where: { itemId } })
+    .sort((a, b) => compareText(a.barcode, b.barcode));
+}
+
+/** `event` is undefined if the van event is too old, or hidden from this role. */
+export function selectMovementContext(rows, movement) {
+  const event = rows.get('vanEvents', movement.sourceId);
+  const otherLocationId =
+    event?.vanId === movement.locationId
+      ? (event.fromLocationId ?? event.toLocationId)
+      : event?.vanId;
+  return {
+    event,
+    location: rows.get('locations', movement.locationId),
+    otherLocation: rows.get('locations', otherLocationId),
+    user: rows.get('users', movement.userId),
+  };
+}
