@@ -52,6 +52,8 @@ function StepButton({ icon, label, color, disabled, onDark, onPress }) {
  * @param {(text: string) => void} props.onChangeText Each keystroke and step.
  * @param {(quantity: number|null) => void} [props.onCommit] Each step, and the
  *   end of typing (blur, Enter or unmount). Never called for invalid text.
+ * @param {(quantity: number) => void} [props.onStep] Receives each step in place
+ *   of the other two, for a parent that treats steps and typing differently.
  */
 export function QuantityStepper({
   label,
@@ -59,12 +61,19 @@ export function QuantityStepper({
   unit,
   onChangeText,
   onCommit,
+  onStep,
   onSubmit,
   invalid = false,
   readOnly = false,
   ...inputProps
 }) {
-  const input = useQuantityInput({ value, unit, onChangeText, onCommit });
+  const input = useQuantityInput({
+    value,
+    unit,
+    onChangeText,
+    onCommit,
+    onStep,
+  });
   const fontScale = Math.min(
     useWindowDimensions().fontScale,
     maxFontScales.bar,

@@ -55,9 +55,9 @@ function RemoveStrip({ label, onPress }) {
 /**
  * A line of a count, check or load. With `onToggleTick` the strip is a
  * checkbox; without, it only shows `ticked`, which defaults to whether the row
- * holds a quantity. `children` (tags, an unsent mark) go under `detail`. Other
- * props, including `ref`, go to the QuantityStepper. With `onRemove` the strip
- * is a button that removes the line.
+ * holds a quantity. With `onRemove` the strip is a button that removes the line.
+ * `children` (tags, an unsent mark) go under `detail`, and `footer` across the
+ * row. Other props, including `ref`, go to the QuantityStepper.
  */
 export function StepperRow({
   title,
@@ -72,6 +72,7 @@ export function StepperRow({
   highlighted = false,
   readOnly = false,
   children,
+  footer,
   ...stepperProps
 }) {
   const { fontScale } = useWindowDimensions();
@@ -120,6 +121,7 @@ export function StepperRow({
           </View>
         </View>
         <FieldError message={message} />
+        {footer}
       </View>
     </View>
   );

@@ -6,7 +6,13 @@ import {
 } from '@brimful/rules';
 
 /** The behaviour of QuantityStepper, which documents the parameters. */
-export function useQuantityInput({ value, unit, onChangeText, onCommit }) {
+export function useQuantityInput({
+  value,
+  unit,
+  onChangeText,
+  onCommit,
+  onStep,
+}) {
   const { quantity, error } = parseTypedQuantity(value, unit);
   const uncommittedTextRef = useRef(null);
 
@@ -28,6 +34,10 @@ export function useQuantityInput({ value, unit, onChangeText, onCommit }) {
   }
 
   function setQuantity(nextQuantity) {
+    if (onStep) {
+      onStep(nextQuantity);
+      return;
+    }
     changeText(String(nextQuantity));
     commitText();
   }

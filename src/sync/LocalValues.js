@@ -37,9 +37,12 @@ export class LocalValues {
 
   /** Never rejects. After a failed write, `error` is set until a later one succeeds. */
   setValue(key, value) {
-    this.store.setState(({ values }) => ({
-      values: { ...values, [key]: value },
-    }));
+    const values = { ...this.store.getState().values, [key]: value };
+    // Cleared keys would otherwise accumulate, and be copied on each keystroke.
+    if (value === null) {
+      delete values[key];
+    }
+    this.store.setState({ values });
     this.unsavedKeys.add(key);
     return this.requestWrite();
   }

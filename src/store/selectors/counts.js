@@ -63,10 +63,9 @@ export function selectTakeProgress(rows, take) {
 }
 
 /** Returns `{ take, location, ...progress }` for each open take, newest first. */
-export function selectOpenTakes(rows, locationId) {
+export function selectOpenTakes(rows) {
   return selectTakes(rows)
     .filter(take => take.status === 'open')
-    .filter(take => !locationId || take.locationId === locationId)
     .map(take => ({
       take,
       location: rows.get('locations', take.locationId),
