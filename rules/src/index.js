@@ -28,6 +28,7 @@ export {
   getOrderPosition,
   getOutstandingQuantity,
   getShortfall,
+  splitQuantityNeeded,
 } from './stock/reorders.js';
 export * from './time.js';
 export * from './tools/dueDates.js';

@@ -1,6 +1,7 @@
 import { canAccessArea } from '@brimful/rules';
 import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen.js';
 import { ItemDetailScreen } from '../screens/catalogue/ItemDetailScreen.js';
+import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 import { SyncQueueScreen } from '../screens/more/SyncQueueScreen.js';
 import { RequestDetailScreen } from '../screens/requests/RequestDetailScreen.js';
@@ -12,12 +13,13 @@ import { LoadPartScreen } from '../screens/van/LoadPartScreen.js';
 import { UsePartScreen } from '../screens/van/UsePartScreen.js';
 import { VanDetailScreen } from '../screens/van/VanDetailScreen.js';
 import { VanScreen } from '../screens/van/VanScreen.js';
-import { MoreIcon, ToolIcon, VanIcon } from '../theme/icons.js';
+import { HomeIcon, MoreIcon, ToolIcon, VanIcon } from '../theme/icons.js';
 
 // A route with an `area` exists only for the roles that AREA_ROLES lists.
 
 /** In display order: Home, Counts, Van, Tools, More. */
 export const TAB_ROUTES = [
+  { name: 'Home', component: HomeScreen, icon: HomeIcon },
   { name: 'Van', component: VanScreen, icon: VanIcon, area: 'van' },
   { name: 'Tools', component: ToolsScreen, icon: ToolIcon, area: 'tools' },
   { name: 'More', component: MoreScreen, icon: MoreIcon },

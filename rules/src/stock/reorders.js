@@ -28,15 +28,18 @@ export function getOutstandingQuantity(order) {
   return subtractQuantities(order.qtyOrdered, delivered);
 }
 
-/** Splits an open entry's `qtyNeeded` into `onOrder` and `toOrder`. */
-export function getOrderPosition(rows, { vanId, itemId, qtyNeeded }) {
-  const onOrder = sumQuantities(
-    listUnsettledOrders(rows, { vanId, itemId }).map(getOutstandingQuantity),
-  );
+/** Splits `qtyNeeded` into `onOrder` and `toOrder`, given the van item's `orders`. */
+export function splitQuantityNeeded(qtyNeeded, orders) {
+  const onOrder = sumQuantities(orders.map(getOutstandingQuantity));
   return {
     onOrder,
     toOrder: Math.max(0, subtractQuantities(qtyNeeded, onOrder)),
   };
+}
+
+/** Returns an open entry's `onOrder` and `toOrder`. */
+export function getOrderPosition(rows, entry) {
+  return splitQuantityNeeded(entry.qtyNeeded, listUnsettledOrders(rows, entry));
 }
 
 /** Returns how far the box is below its full level: 0 for an unlisted item. */

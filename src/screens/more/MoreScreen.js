@@ -1,4 +1,3 @@
-import { canAccessArea } from '@brimful/rules';
 import {
   Avatar,
   Card,
@@ -13,21 +12,15 @@ import {
   useSession,
   useUnsavedChanges,
 } from '../../store/index.js';
-import { CatalogueIcon, ManageIcon, RequestIcon } from '../../theme/icons.js';
 import { ROLE_LABELS } from '../../utils/roleLabels.js';
 import { AccountSettings } from './AccountSettings.js';
+import { AreaLinks } from './AreaLinks.js';
 import { CameraRefusalNotice } from './CameraRefusalNotice.js';
 import { ChangeCard } from './ChangeCard.js';
 import { DemoSettings } from './DemoSettings.js';
 import { SyncStatusCard } from './SyncStatusCard.js';
 
 const MAX_INLINE_CHANGE_COUNT = 3;
-
-const LINKS = [
-  { route: 'Requests', area: 'requests', icon: RequestIcon },
-  { route: 'Catalogue', area: 'catalogue', icon: CatalogueIcon },
-  { route: 'Manage', area: 'manage', icon: ManageIcon },
-];
 
 export function MoreScreen({ navigation }) {
   const { displayName, role } = useCurrentUser();
@@ -49,18 +42,7 @@ export function MoreScreen({ navigation }) {
           subtitle={`${ROLE_LABELS[role]}\n${company.name}`}
         />
       </Card>
-      <Card flush>
-        {LINKS.filter(({ area }) => canAccessArea(role, area)).map(
-          ({ route, icon }) => (
-            <ListRow
-              key={route}
-              icon={icon}
-              title={route}
-              onPress={() => navigation.navigate(route)}
-            />
-          ),
-        )}
-      </Card>
+      <AreaLinks />
       <CameraRefusalNotice />
 
       <SectionHeading
