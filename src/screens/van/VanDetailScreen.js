@@ -6,11 +6,7 @@ import { VanSections } from './VanSections.js';
 export function VanDetailScreen({ navigation, route }) {
   const van = useRow('vans', route.params.vanId);
   return (
-    <Screen
-      title={van ? `Van ${van.reg}` : 'Van'}
-      onBack={navigation.goBack}
-      scroll={!van}
-    >
+    <Screen title={van?.reg ?? 'Van'} onBack={navigation.goBack} scroll={!van}>
       {van ? (
         <VanSections key={van.id} van={van} />
       ) : (

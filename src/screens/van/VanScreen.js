@@ -13,7 +13,7 @@ function getTitle(van, user) {
   if (!van) {
     return 'Van';
   }
-  return van.id === user.vanId ? `Van ${van.reg}` : `${van.reg} today`;
+  return van.id === user.vanId ? van.reg : `${van.reg} (today)`;
 }
 
 /** The Van tab: the van that the user drives today. */

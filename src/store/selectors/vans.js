@@ -9,6 +9,7 @@ import {
   sumQuantities,
 } from '@brimful/rules';
 import { compareText } from '../../utils/compareText.js';
+import { groupBy } from '../../utils/groupBy.js';
 
 const MAX_RECENT_JOB_COUNT = 5;
 
@@ -37,6 +38,12 @@ function selectVanListItems(rows, vanId) {
   return rows.select({ table: 'vanListItems', where: { vanId } });
 }
 
+function selectStockedLevels(rows, vanId) {
+  return rows
+    .select({ table: 'stockLevels', where: { locationId: vanId } })
+    .filter(level => level.quantity > 0);
+}
+
 /** Returns a box line for each item on the van list, by name. */
 export function selectVanListLines(rows, vanId) {
   return listSortedBoxLines(rows, vanId, selectVanListItems(rows, vanId));
@@ -44,28 +51,22 @@ export function selectVanListLines(rows, vanId) {
 
 /** Returns the van list and anything else on board, by name, with `onOrder`. */
 export function selectBoxLines(rows, vanId) {
-  const levels = rows
-    .select({ table: 'stockLevels', where: { locationId: vanId } })
-    .filter(level => level.quantity > 0);
-  const orders = rows
-    .select({ table: 'reorders', where: { vanId, status: 'ordered' } })
-    .filter(order => order.settledAt === null);
+  const levels = selectStockedLevels(rows, vanId);
+  const ordersByItemId = groupBy(
+    rows.select({ table: 'reorders', where: { vanId, status: 'ordered' } }),
+    order => order.itemId,
+  );
   const itemRows = selectVanListItems(rows, vanId).concat(levels);
   return listSortedBoxLines(rows, vanId, itemRows).map(line => ({
     ...line,
     onOrder: sumQuantities(
-      orders
-        .filter(order => order.itemId === line.id)
-        .map(getOutstandingQuantity),
+      (ordersByItemId.get(line.id) ?? []).map(getOutstandingQuantity),
     ),
   }));
 }
 
 export function selectItemIdsInBox(rows, vanId) {
-  return rows
-    .select({ table: 'stockLevels', where: { locationId: vanId } })
-    .filter(level => level.quantity > 0)
-    .map(level => level.itemId);
+  return selectStockedLevels(rows, vanId).map(level => level.itemId);
 }
 
 /** Returns the van's latest distinct job references, after any corrections. */

@@ -56,10 +56,12 @@ function listFilterOptions(lines) {
 }
 
 function useMatchingLines(lines, searchText) {
-  const ids = useMemo(() => new Set(lines.map(line => line.id)), [lines]);
-  return useItemSearch(searchText, { ids }).flatMap(item =>
-    lines.filter(line => line.id === item.id),
+  const linesById = useMemo(
+    () => new Map(lines.map(line => [line.id, line])),
+    [lines],
   );
+  const ids = useMemo(() => Array.from(linesById.keys()), [linesById]);
+  return useItemSearch(searchText, { ids }).map(item => linesById.get(item.id));
 }
 
 export function BoxSection({ van }) {

@@ -23,7 +23,7 @@ export function CheckSheet({ vanId, draft, isRepeat }) {
   const listAsOf = useRows(getVanListTime, vanId);
   const { save, createId, isSaving } = useSave();
   const [submitError, setSubmitError] = useState(null);
-  const [listProps, scrollToRow] = useScrollToRow();
+  const [listProps, scrollToRow] = useScrollToRow(lines.length);
   const answeredCount = lines.filter(line => answers[line.id]).length;
 
   const setAnswer = useCallback(

@@ -55,7 +55,7 @@ export function MatchBoxNotice({ check }) {
     <>
       <Notice
         title={`${formatCount(lines.length, 'item differs', 'items differ')} from the box`}
-        message="The office reorders from the box’s figures."
+        message="Reorders and Load to full go by the box."
         action={{
           label: 'Correct box to match',
           onPress: () => setIsConfirming(true),

@@ -42,7 +42,7 @@ export function CorrectDialog({ event, onClose }) {
     <Dialog
       title="Correct this entry"
       error={hasFieldError ? null : problem?.detail}
-      confirm={{ label: 'Correct', busy: isSaving, onPress: handleConfirm }}
+      confirm={{ label: 'Save', busy: isSaving, onPress: handleConfirm }}
       onClose={onClose}
     >
       <CardHeader title={itemName} subtitle={correction ?? action} />

@@ -103,6 +103,7 @@ export const HistoryRow = memo(function HistoryRow({
               <Button
                 compact
                 variant="plain"
+                icon={EditIcon}
                 label="Correct"
                 accessibilityLabel={`Correct: ${itemName}, ${action}`}
                 onPress={() => onCorrect(event)}
@@ -121,6 +122,6 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.xs },
   superseded: { textDecorationLine: 'line-through' },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
-  attribution: { flexGrow: 1, flexBasis: '55%' },
-  correctButton: { marginRight: -spacing.sm, marginBottom: -spacing.sm },
+  attribution: { flexGrow: 1, flexBasis: '45%' },
+  correctButton: { marginRight: -spacing.md, marginBottom: -spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { Button, List, Text } from '../../../components/index.js';
+import { Button, List, Notice, Text } from '../../../components/index.js';
 import { useHistoryFeed, useToday } from '../../../store/index.js';
 import { HistoryIcon } from '../../../theme/icons.js';
 import { CorrectDialog } from './CorrectDialog.js';
@@ -11,7 +11,14 @@ const EMPTY_STATE = {
   message: 'Everything loaded into this van or used from it will show here.',
 };
 
-function renderFooter({ rows, hasMore, isLoading, isOffline, loadMore }) {
+function renderFooter({
+  rows,
+  hasMore,
+  isLoading,
+  isOffline,
+  error,
+  loadMore,
+}) {
   if (!hasMore || rows.length === 0) {
     return null;
   }
@@ -20,6 +27,15 @@ function renderFooter({ rows, hasMore, isLoading, isOffline, loadMore }) {
       <Text variant="detail" muted>
         Older entries need signal.
       </Text>
+    );
+  }
+  if (error) {
+    return (
+      <Notice
+        tone="danger"
+        message={error}
+        action={{ label: 'Try again', onPress: loadMore }}
+      />
     );
   }
   return (
@@ -60,8 +76,9 @@ export function HistorySection({ van }) {
         renderItem={renderEvent}
         empty={EMPTY_STATE}
         isLoading={feed.isLoading}
-        error={feed.error}
+        error={feed.rows.length === 0 ? feed.error : null}
         onRetry={feed.loadMore}
+        onEndReached={feed.error ? undefined : feed.loadMore}
         footer={renderFooter(feed)}
       />
       {eventToCorrect && (

@@ -24,8 +24,14 @@ export function LoadForm({
   const [sourceId, setSourceId] = usePreference('van-load-source');
   const source = locations.find(location => location.id === sourceId);
   const [isPicking, setIsPicking] = useState(false);
-  const { saveParts, isSaving, clearErrors, formError, listProps } =
-    useSaveParts();
+  const {
+    saveParts,
+    isSaving,
+    clearErrors,
+    scrollToRow,
+    formError,
+    listProps,
+  } = useSaveParts(lines);
 
   const updateLines = useCallback(
     getNextLines => {
@@ -36,7 +42,7 @@ export function LoadForm({
   );
 
   async function handleSave() {
-    const isSaved = await saveParts(lines, {
+    const isSaved = await saveParts({
       fields: { kind: 'load', vanId, fromLocationId: source?.id },
       savedMessage: 'Load saved',
       draftKey,
@@ -83,6 +89,7 @@ export function LoadForm({
           title="Add an item to the load"
           vanId={vanId}
           updateLines={updateLines}
+          onAdded={() => scrollToRow(0)}
           onClose={() => setIsPicking(false)}
         />
       )}

@@ -19,7 +19,7 @@ function describeLoad(lineCount, unfilledCount) {
     title: `${unfilledText} below full`,
     subtitle:
       unfilledCount > 0
-        ? 'Fill in everything short, or add items one by one.'
+        ? 'Add them all, or pick your own.'
         : 'Tap Add item to load anything else.',
   };
 }

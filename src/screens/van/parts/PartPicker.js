@@ -5,7 +5,14 @@ import { formatBoxQuantity } from '../formatBoxQuantity.js';
 import { addPart } from './partLines.js';
 
 /** Adds a picked item, or a scanned pack of it, to PartLines. */
-export function PartPicker({ title, vanId, ids, updateLines, onClose }) {
+export function PartPicker({
+  title,
+  vanId,
+  ids,
+  updateLines,
+  onAdded,
+  onClose,
+}) {
   const rows = useRowReader();
 
   function getDetail(item) {
@@ -16,6 +23,7 @@ export function PartPicker({ title, vanId, ids, updateLines, onClose }) {
 
   function handleSelect(item, { packSize }) {
     updateLines(lines => addPart(lines, item, packSize));
+    onAdded();
   }
 
   return (

@@ -13,7 +13,7 @@ export const EMPTY_PARTS_USED = { jobRef: '', lines: [] };
 const EMPTY_STATE = {
   icon: UsePartIcon,
   title: 'No parts yet',
-  message: 'Add each part from the box that went on this job.',
+  message: 'Add each part that went on this job.',
 };
 
 /**
@@ -39,9 +39,10 @@ export function PartsUsedForm({
     isSaving,
     clearErrors,
     jobRefError,
+    scrollToRow,
     formError,
     listProps,
-  } = useSaveParts();
+  } = useSaveParts(lines);
 
   const updateLines = useCallback(
     getNextLines => {
@@ -57,7 +58,7 @@ export function PartsUsedForm({
   }
 
   async function handleSave() {
-    const isSaved = await saveParts(lines, {
+    const isSaved = await saveParts({
       fields: { kind: 'use', vanId, jobRef },
       savedMessage: `Used on job ${jobRef.trim()}`,
       draftKey,
@@ -109,6 +110,7 @@ export function PartsUsedForm({
           vanId={vanId}
           ids={pickableIds}
           updateLines={updateLines}
+          onAdded={() => scrollToRow(0)}
           onClose={() => setIsPicking(false)}
         />
       )}

@@ -9,15 +9,15 @@ import { useScrollToRow } from '../useScrollToRow.js';
  * Saves PartLines as van events: all of them or none. Spread `listProps` on the
  * PartList, which then shows and scrolls to a refused line.
  *
- * `saveParts(partLines, { fields, savedMessage, draftKey })` resolves to whether
+ * `saveParts({ fields, savedMessage, draftKey })` resolves to whether
  * they were saved. `fields` holds the arguments that the events share.
  */
-export function useSaveParts() {
+export function useSaveParts(partLines) {
   const rows = useRowReader();
   const { saveAll, createId, isSaving, fieldErrors, problem, clearErrors } =
     useSave();
   const [refusedItemId, setRefusedItemId] = useState(null);
-  const [scrollProps, scrollToRow] = useScrollToRow();
+  const [scrollProps, scrollToRow] = useScrollToRow(partLines.length);
 
   function toRequest({ itemId, text }, fields) {
     const unit = rows.get('items', itemId)?.unit ?? '';
@@ -35,7 +35,7 @@ export function useSaveParts() {
       : formatCount(events.length, 'item');
   }
 
-  async function saveParts(partLines, { fields, savedMessage, draftKey }) {
+  async function saveParts({ fields, savedMessage, draftKey }) {
     const outcome = await saveAll(
       partLines.map(line => toRequest(line, fields)),
       { clearDraft: draftKey },
@@ -55,6 +55,7 @@ export function useSaveParts() {
     saveParts,
     isSaving,
     clearErrors,
+    scrollToRow,
     jobRefError: fieldErrors.jobRef,
     formError: fieldErrors.qty || fieldErrors.jobRef ? null : problem?.detail,
     listProps: { ...scrollProps, refusedItemId, lineError: fieldErrors.qty },
