@@ -7,9 +7,11 @@ import {
   ListStatusContext,
   TabBarContext,
 } from '../components/index.js';
+import { showUnsavedCount } from '../screens/counts/showUnsavedCount.js';
 import { QueueBadge } from '../screens/more/QueueBadge.js';
 import { RefusalDialog } from '../screens/more/RefusalDialog.js';
 import {
+  useCountDraftSaver,
   useCurrentUser,
   useRefresh,
   useSearchIndexing,
@@ -60,6 +62,7 @@ function ListStatusProvider({ children }) {
 export function AppNavigator() {
   const { role } = useCurrentUser();
   useSearchIndexing();
+  useCountDraftSaver(showUnsavedCount);
   return (
     <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE}>
       <ListStatusProvider>

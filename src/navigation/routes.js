@@ -1,6 +1,9 @@
 import { canAccessArea } from '@brimful/rules';
 import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen.js';
 import { ItemDetailScreen } from '../screens/catalogue/ItemDetailScreen.js';
+import { CountReviewScreen } from '../screens/counts/CountReviewScreen.js';
+import { CountSheetScreen } from '../screens/counts/CountSheetScreen.js';
+import { CountsScreen } from '../screens/counts/CountsScreen.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 import { SyncQueueScreen } from '../screens/more/SyncQueueScreen.js';
@@ -13,13 +16,20 @@ import { LoadPartScreen } from '../screens/van/LoadPartScreen.js';
 import { UsePartScreen } from '../screens/van/UsePartScreen.js';
 import { VanDetailScreen } from '../screens/van/VanDetailScreen.js';
 import { VanScreen } from '../screens/van/VanScreen.js';
-import { HomeIcon, MoreIcon, ToolIcon, VanIcon } from '../theme/icons.js';
+import {
+  CountIcon,
+  HomeIcon,
+  MoreIcon,
+  ToolIcon,
+  VanIcon,
+} from '../theme/icons.js';
 
 // A route with an `area` exists only for the roles that AREA_ROLES lists.
 
 /** In display order: Home, Counts, Van, Tools, More. */
 export const TAB_ROUTES = [
   { name: 'Home', component: HomeScreen, icon: HomeIcon },
+  { name: 'Counts', component: CountsScreen, icon: CountIcon, area: 'counts' },
   { name: 'Van', component: VanScreen, icon: VanIcon, area: 'van' },
   { name: 'Tools', component: ToolsScreen, icon: ToolIcon, area: 'tools' },
   { name: 'More', component: MoreScreen, icon: MoreIcon },
@@ -27,6 +37,8 @@ export const TAB_ROUTES = [
 
 /** Screens that open over the tabs. */
 export const STACK_ROUTES = [
+  { name: 'CountSheet', component: CountSheetScreen, area: 'counts' },
+  { name: 'CountReview', component: CountReviewScreen, area: 'counts' },
   { name: 'VanDetail', component: VanDetailScreen, area: 'van' },
   { name: 'UsePart', component: UsePartScreen, area: 'van' },
   { name: 'LoadPart', component: LoadPartScreen, area: 'van' },

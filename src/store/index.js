@@ -26,3 +26,12 @@ export { useRefresh, useSyncStatus } from './useSyncStatus.js';
 export { useGetNow, useToday } from './useToday.js';
 export { SessionProvider, useSession } from './session/SessionProvider.js';
 export { createSessionStore } from './session/createSessionStore.js';
+export { isUnsavedEdit } from './counts/CountEditor.js';
+export {
+  useCountDraftSaver,
+  useCountEdit,
+  useCountEditor,
+  useFailedItemIds,
+  useLastScan,
+  useScanCounter,
+} from './counts/useCountEditor.js';

@@ -8,12 +8,9 @@ import {
   queryCountLines,
 } from '@brimful/rules';
 import { compareText } from '../../utils/compareText.js';
+import { sortByName } from '../../utils/search/sortByName.js';
 
 const LOCATION_KIND_ORDER = ['shop', 'yard', 'van'];
-
-function compareByName(first, second) {
-  return compareText(first.name, second.name);
-}
 
 function compareTakes(first, second) {
   return (
@@ -38,7 +35,7 @@ export function selectCountLocations(rows) {
       (first, second) =>
         LOCATION_KIND_ORDER.indexOf(first.kind) -
           LOCATION_KIND_ORDER.indexOf(second.kind) ||
-        compareByName(first, second),
+        compareText(first.name, second.name),
     );
 }
 
@@ -83,9 +80,7 @@ export function selectAddedItemIds(rows, take, coveredIds) {
 }
 
 export function selectSortedItems(rows, itemIds) {
-  return Array.from(itemIds, itemId => rows.get('items', itemId)).sort(
-    compareByName,
-  );
+  return sortByName(Array.from(itemIds, itemId => rows.get('items', itemId)));
 }
 
 /** Returns the item ids that each of the sheet's filters matches. */

@@ -1,0 +1,67 @@
+import { formatQuantity, hasCountConflict } from '@brimful/rules';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Notice,
+  Text,
+  useAnnouncement,
+} from '../../components/index.js';
+import { useLastScan } from '../../store/index.js';
+import { UndoIcon } from '../../theme/icons.js';
+import { sizes, spacing } from '../../theme/tokens.js';
+
+/** What the latest scan added, with Undo. */
+export function LastScan({ editor, scanCounter }) {
+  const { scan, line, error, undoScan } = useLastScan(editor, scanCounter);
+  const total = scan && formatQuantity(scan.total, scan.item.unit);
+  useAnnouncement(scan && `${scan.item.name}, ${total}`);
+
+  return (
+    <>
+      {error ? <Notice tone="danger" message={error} /> : null}
+      <View style={styles.row}>
+        {scan ? (
+          <View style={styles.details}>
+            <Text variant="label" numberOfLines={2}>
+              {scan.item.name}
+            </Text>
+            <Text variant="title">
+              {total}
+              <Text variant="label" tone="success">
+                {`  +${formatQuantity(scan.packSize)}`}
+              </Text>
+            </Text>
+          </View>
+        ) : (
+          <Text muted style={styles.details}>
+            Each scan adds one, or a whole pack.
+          </Text>
+        )}
+        <Button
+          compact
+          variant="outlined"
+          icon={UndoIcon}
+          label="Undo"
+          disabled={!scan}
+          onPress={undoScan}
+        />
+      </View>
+      {line && hasCountConflict(line) && (
+        <Text variant="detail" tone="warning">
+          A colleague counted this too. Both figures are kept until you choose
+          one or add them.
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  details: { flex: 1 },
+});
