@@ -60,6 +60,10 @@ const SAVED_FORMS = {
   ],
   '.xlsx': buildWorkbook({ Stock: TAP_ROWS }),
   '.xls': buildWorkbook({ Stock: TAP_ROWS }, 'biff8'),
+  'an .xls that is XML': buildWorkbook({ Stock: TAP_ROWS }, 'xlml'),
+  'an .xls that is HTML': [
+    `<table><tr><th>SKU</th><th>Name</th></tr><tr><td>0042</td><td>${TAP_NAME}</td></tr></table>`,
+  ],
   'a workbook with a cover sheet': buildWorkbook({
     Cover: [['Stock report']],
     Stock: TAP_ROWS,

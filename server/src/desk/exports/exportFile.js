@@ -5,7 +5,8 @@ import { fetchLatestCursor, fetchPostedCursor } from '../posting.js';
 import { EXPORT_FORMATS } from './exportFormats.js';
 import { EXPORT_KINDS } from './exportKinds.js';
 
-const FETCH_ROW_COUNT = 1000;
+/** Small, because other requests wait while a batch is formatted. */
+const FETCH_ROW_COUNT = 250;
 
 // The idle timeout frees the connection if the reader stalls.
 const CONFIGURE_TRANSACTION_SQL = `

@@ -11,6 +11,8 @@ import {
 
 const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
+// Some systems export an ".xls" that is really HTML or XML.
+const MARKUP_START = /^\ufeff?<(\?xml|!doctype|html|table)/i;
 const ZERO_PADDED_FORMAT = /^0[0 -]*0$/;
 
 function getSignature(buffer) {
@@ -19,8 +21,9 @@ function getSignature(buffer) {
 
 /** Whether the bytes are .xlsx or .xls, whatever the file is called. */
 export function isWorkbook(buffer) {
-  return [ZIP_SIGNATURE, COMPOUND_FILE_SIGNATURE].includes(
-    getSignature(buffer),
+  return (
+    [ZIP_SIGNATURE, COMPOUND_FILE_SIGNATURE].includes(getSignature(buffer)) ||
+    MARKUP_START.test(buffer.toString('utf8', 0, 16))
   );
 }
 
@@ -104,6 +107,7 @@ async function parseWorkbook(buffer) {
     }
     return XLSX.read(buffer, {
       dense: true,
+      raw: true,
       cellNF: true,
       cellText: false,
       cellHTML: false,

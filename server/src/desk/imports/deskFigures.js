@@ -25,13 +25,14 @@ const OWN_MOVEMENTS_SQL = `
   GROUP BY item_id`;
 
 const MOVEMENTS_SINCE_IMPORT_SQL = `
-  SELECT item_id AS "itemId", sum(delta) AS total FROM movements
-  WHERE company_id = $1 AND location_id = $2 AND ${IS_OWN_MOVEMENT_SQL}
-    AND at > (
-      SELECT coalesce(imported_at, '-infinity') FROM stock_levels
-      WHERE company_id = $1 AND location_id = $2 AND item_id = movements.item_id
-    )
-  GROUP BY item_id`;
+  SELECT item_id AS "itemId", (
+    SELECT sum(delta) FROM movements
+    WHERE company_id = $1 AND location_id = $2 AND item_id = stock_levels.item_id
+      AND at > coalesce(imported_at, '-infinity') AND ${IS_OWN_MOVEMENT_SQL}
+  ) AS total
+  FROM stock_levels
+  WHERE company_id = $1 AND location_id = $2
+    AND updated_at > coalesce(imported_at, '-infinity')`;
 
 async function fetchTotalsByItemId(client, sql, values) {
   const { rows } = await client.query(sql, values);

@@ -104,11 +104,6 @@ export async function importFile(pool, companyId, request) {
     if (dryRun || counts.added + counts.changed === 0) {
       throw new Rollback();
     }
-    if (counts.added >= ANALYZE_ROW_COUNT) {
-      await write.client.query(
-        'ANALYZE (SKIP_LOCKED) items, stock_levels, movements',
-      );
-    }
   }
 
   try {
@@ -117,6 +112,9 @@ export async function importFile(pool, companyId, request) {
     if (!(error instanceof Rollback)) {
       throw error;
     }
+  }
+  if (!dryRun && counts.added >= ANALYZE_ROW_COUNT) {
+    await pool.query('ANALYZE (SKIP_LOCKED) items, stock_levels, movements');
   }
   return { kind, dryRun, ...report.toSummary() };
 }
