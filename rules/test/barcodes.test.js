@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { findBarcodeMatches } from '../src/index.js';
+import {
+  findBarcodeMatches,
+  formatBarcode,
+  normalizeBarcode,
+} from '../src/index.js';
 import { TestFirm } from './support/TestFirm.js';
 
 const UPC_A = '036000291452';
@@ -61,3 +65,15 @@ test('the barcode of another item cannot be linked', async () => {
     { code: 'barcode_in_use' },
   );
 });
+
+for (const code of [
+  '96385074',
+  UPC_A,
+  BOX_BARCODE,
+  '15012345678907',
+  '00-AB1',
+]) {
+  test(`the normalised form of ${code} is formatted as printed`, () => {
+    assert.equal(formatBarcode(normalizeBarcode(code)), code);
+  });
+}

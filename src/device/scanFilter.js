@@ -17,14 +17,23 @@ export function createScanFilter(identifyCode) {
     requiredReadCount: UNKNOWN_CODE_READ_COUNT,
   });
   const ignoredKeys = new Set();
+  const identitiesByCode = new Map();
   let lastCodes = [];
+
+  /** Cached, because a camera reports the same code many times a second. */
+  function getIdentity(code) {
+    if (!identitiesByCode.has(code)) {
+      identitiesByCode.set(code, identifyCode(code));
+    }
+    return identitiesByCode.get(code);
+  }
 
   function filterCodes(codes) {
     lastCodes = codes;
     const knownCodes = new Map();
     const unknownCodes = new Map();
     for (const code of codes) {
-      const identity = identifyCode(code);
+      const identity = getIdentity(code);
       if (identity) {
         knownCodes.set(identity, code);
       } else {
@@ -48,7 +57,8 @@ export function createScanFilter(identifyCode) {
     knownFilter.extendSightings();
     unknownFilter.extendSightings();
     // A code that was linked during the pause now has an identity.
-    knownFilter.filterCodes(lastCodes.map(identifyCode).filter(Boolean));
+    identitiesByCode.clear();
+    knownFilter.filterCodes(lastCodes.map(getIdentity).filter(Boolean));
   }
 
   return { filterCodes, extendSightings };

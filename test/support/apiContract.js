@@ -254,6 +254,23 @@ export function describeApiContract(name, startBackend) {
       );
     });
 
+    test('an item’s movements can be limited to one location', async () => {
+      const [{ id: shopId }] = initialRows.select({
+        table: 'locations',
+        where: { kind: 'shop' },
+      });
+      await engineerApi.sendChanges([createVanEvent()]);
+      const { rows } = await storesApi.fetchHistory({
+        feed: 'itemMovements',
+        id: itemId,
+        filterId: shopId,
+      });
+      assert.deepEqual(
+        new Set(rows.map(row => row.locationId)),
+        new Set([shopId]),
+      );
+    });
+
     test('a history search matches part of a job reference in any case', async () => {
       await engineerApi.sendChanges([
         createVanEvent(),

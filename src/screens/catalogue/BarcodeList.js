@@ -1,4 +1,4 @@
-import { canLinkBarcodes, formatBarcode, formatQuantity } from '@brimful/rules';
+import { canLinkBarcodes, formatBarcode } from '@brimful/rules';
 import { useState } from 'react';
 import {
   Button,
@@ -20,6 +20,7 @@ import {
 } from '../../store/index.js';
 import { selectLinkedBarcodes } from '../../store/selectors/catalogue.js';
 import { BarcodeIcon } from '../../theme/icons.js';
+import { describePack } from './describePack.js';
 
 function LinkedBarcodeRow({ link, unit, onUnlink }) {
   const isUnsent = useIsUnsent('itemBarcodes', link);
@@ -27,7 +28,7 @@ function LinkedBarcodeRow({ link, unit, onUnlink }) {
   return (
     <ListRow
       title={barcode}
-      subtitle={`Counts as ${formatQuantity(link.packSize, unit)}`}
+      subtitle={describePack(link.packSize, unit)}
       trailing={
         onUnlink && (
           <Button

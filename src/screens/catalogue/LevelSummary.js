@@ -1,5 +1,5 @@
 import { formatQuantity } from '@brimful/rules';
-import { LabelledValues } from '../../components/index.js';
+import { LabelledValues, Text } from '../../components/index.js';
 import { useRows } from '../../store/index.js';
 import { selectLevelSummary } from '../../store/selectors/catalogue.js';
 
@@ -8,8 +8,12 @@ export function LevelSummary({ item, vanId }) {
   const levels = useRows(selectLevelSummary, item.id, vanId);
   const pairs = levels.map(({ label, quantity }) => ({
     label,
-    value: quantity > 0 ? formatQuantity(quantity, item.unit) : 'None',
-    tone: quantity > 0 ? undefined : 'neutral',
+    value:
+      quantity > 0 ? (
+        formatQuantity(quantity, item.unit)
+      ) : (
+        <Text muted>None</Text>
+      ),
   }));
   return <LabelledValues columns={Math.max(pairs.length, 2)} pairs={pairs} />;
 }

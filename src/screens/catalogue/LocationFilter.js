@@ -8,7 +8,7 @@ export function LocationFilter({ levels, unit, locationId, onChange }) {
   const createOption = (value, label, quantity) => ({
     value,
     label,
-    detail: `now ${formatQuantity(quantity, unit)}`,
+    detail: formatQuantity(quantity, unit),
   });
   const total = sumQuantities(levels.map(({ level }) => level.quantity));
   const options = [

@@ -2,11 +2,11 @@ import { canAccessArea, getLevelQuantity } from '@brimful/rules';
 import { useCurrentUser, useCurrentVan, useRows } from '../../store/index.js';
 
 /** Returns `{ label, route, params }` for each thing that the user can do with `item`. */
-export function useItemActions(item) {
+export function useItemActions(item, packSize = 1) {
   const { role } = useCurrentUser();
   const van = useCurrentVan();
   const boxQuantity = useRows(selectBoxQuantity, van?.id, item.id);
-  const vanParams = { vanId: van?.id, itemId: item.id };
+  const vanParams = { vanId: van?.id, itemId: item.id, packSize };
 
   const actions = [];
   if (item.active && canAccessArea(role, 'requests')) {

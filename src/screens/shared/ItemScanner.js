@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { FullScreenModal } from '../../components/index.js';
+import { Footer, FullScreenModal } from '../../components/index.js';
 import { useRowReader } from '../../store/index.js';
 import {
-  selectScannedItems,
+  getCodeIdentity,
   selectScannedTool,
 } from '../../store/selectors/scanning.js';
 import { CodeLookupDialog } from './CodeLookupDialog.js';
@@ -11,13 +11,6 @@ import { useCameraShutdown } from './useCameraShutdown.js';
 import { isSameCode, useCodeLookup } from './useCodeLookup.js';
 
 const SECOND_READ_HINT = 'Scan the same barcode again, to rule out a misread';
-
-function getCodeIdentity(rows, code) {
-  const itemKeys = selectScannedItems(rows, code).map(
-    ({ item, packSize }) => `${item.id}:${packSize}`,
-  );
-  return itemKeys.join() || (selectScannedTool(rows, code)?.id ?? null);
-}
 
 /**
  * Scans items with the camera, and calls `onScanItem({ item, packSize })`. It
@@ -76,7 +69,18 @@ export function ItemScanner({
       dark
       title="Scanner"
       onClose={closeScanner}
-      footer={renderFooter?.(closeScanner)}
+      footer={
+        expectedCode ? (
+          <Footer
+            secondary={{
+              label: 'Cancel linking',
+              onPress: lookup.cancelLookup,
+            }}
+          />
+        ) : (
+          renderFooter?.(closeScanner)
+        )
+      }
       overlay={
         isLookupDialogOpen ? <CodeLookupDialog lookup={lookup} /> : overlay
       }

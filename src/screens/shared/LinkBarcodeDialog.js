@@ -91,7 +91,7 @@ export function LinkBarcodeDialog({ code, onLink, onClose }) {
       />
       <QuantityField
         label="Pack size"
-        hint="What one scan counts as: 10 for a box of 10."
+        hint="For a box of 10, enter 10."
         value={packSizeText}
         unit={unit}
         error={fieldErrors.packSize}

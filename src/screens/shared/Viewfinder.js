@@ -1,4 +1,3 @@
-import { normalizeBarcode } from '@brimful/rules';
 import { useContext, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -25,7 +24,7 @@ const FRAME_HEIGHT = 200;
 export function Viewfinder({
   hint = 'Point the camera at a barcode',
   isActive,
-  identifyCode = normalizeBarcode,
+  identifyCode,
   onScan,
   onClose,
 }) {
@@ -86,7 +85,7 @@ export function Viewfinder({
         )}
       </View>
       <View style={styles.centre}>
-        {hasFailed ? (
+        {hasFailed && (
           <Notice
             tone="danger"
             title="The camera stopped"
@@ -94,7 +93,8 @@ export function Viewfinder({
             action={{ label: 'Try again', onPress: restartCamera }}
             style={styles.notice}
           />
-        ) : (
+        )}
+        {!hasFailed && !isCovered && (
           <>
             <View style={styles.frame} />
             <View style={styles.hint}>

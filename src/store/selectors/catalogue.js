@@ -2,9 +2,13 @@ import { getLevelQuantity, sumQuantities } from '@brimful/rules';
 import { compareText } from '../../utils/compareText.js';
 
 const MAX_LISTED_SITE_COUNT = 2;
+const KIND_RANKS = { shop: 0, yard: 1, van: 2 };
 
-function compareNames(first, second) {
-  return compareText(first.name, second.name);
+function compareLocations(first, second) {
+  return (
+    KIND_RANKS[first.kind] - KIND_RANKS[second.kind] ||
+    compareText(first.name, second.name)
+  );
 }
 
 /** A site is an active shop or yard. */
@@ -14,7 +18,7 @@ function selectSites(rows) {
       table: 'locations',
       where: { kind: ['shop', 'yard'], active: true },
     })
-    .sort(compareNames);
+    .sort(compareLocations);
 }
 
 /**
@@ -46,8 +50,7 @@ export function selectLevelSummary(rows, itemId, vanId) {
  * only while it holds stock.
  */
 export function selectItemLevels(rows, itemId, vanId) {
-  const getRank = ({ id, kind }) =>
-    id === vanId ? -1 : Number(kind === 'van');
+  const getRank = ({ id }) => (id === vanId ? 0 : 1);
   return rows
     .select({ table: 'stockLevels', where: { itemId } })
     .map(level => ({
@@ -60,7 +63,7 @@ export function selectItemLevels(rows, itemId, vanId) {
     .sort(
       (a, b) =>
         getRank(a.location) - getRank(b.location) ||
-        compareNames(a.location, b.location),
+        compareLocations(a.location, b.location),
     );
 }
 

@@ -1,6 +1,9 @@
 import { findBarcodeMatches, normalizeBarcode } from '@brimful/rules';
 import { compareText } from '../../utils/compareText.js';
 
+const BARCODE_DIGITS = /^\d{8,}$/;
+const TRAILING_BARCODE_DIGITS = /\d{8,}$/;
+
 /** A shelf label often carries the SKU, in either case. */
 function findSkuMatches(rows, code) {
   const text = normalizeBarcode(code);
@@ -34,15 +37,17 @@ export function selectScannedTool(rows, code) {
     .find(tool => normalizeBarcode(tool.assetTag) === assetTag);
 }
 
-export function isKnownCode(rows, code) {
-  return (
-    selectScannedItems(rows, code).length > 0 ||
-    selectScannedTool(rows, code) !== undefined
+/** Returns a string shared by all codes for the same pack or tool, or null if `code` is unknown. */
+export function getCodeIdentity(rows, code) {
+  const itemKeys = selectScannedItems(rows, code).map(
+    ({ item, packSize }) => `${item.id}:${packSize}`,
   );
+  return itemKeys.join() || (selectScannedTool(rows, code)?.id ?? null);
 }
 
-const BARCODE_DIGITS = /^\d{8,}$/;
-const TRAILING_BARCODE_DIGITS = /\d{8,}$/;
+function isKnownCode(rows, code) {
+  return getCodeIdentity(rows, code) !== null;
+}
 
 /**
  * Returns the code in text submitted from a search field, or null for an

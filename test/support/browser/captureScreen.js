@@ -8,6 +8,11 @@ const VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
 ];
+// The camera stand-in's controls are not part of the app.
+const HIDE_CAMERA_CONTROLS_CSS = `
+  .camera-controls { display: none !important; }
+  html { --camera-controls-height: 0px !important; }
+`;
 
 /** Runs in the page. */
 function listSmallTargets(minSize) {
@@ -46,6 +51,9 @@ async function waitForLayout() {
 
 /** Saves `<name>-<width>.png` at each width, and audits touch targets and accessibility. */
 export async function captureScreen(page, name) {
+  if (await page.locator('.camera-controls').isVisible()) {
+    await page.addStyleTag({ content: HIDE_CAMERA_CONTROLS_CSS });
+  }
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     await page.evaluate(waitForLayout);
