@@ -5,6 +5,8 @@ import { CountReviewScreen } from '../screens/counts/CountReviewScreen.js';
 import { CountSheetScreen } from '../screens/counts/CountSheetScreen.js';
 import { CountsScreen } from '../screens/counts/CountsScreen.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
+import { ManageScreen } from '../screens/manage/ManageScreen.js';
+import { VanSetupScreen } from '../screens/manage/fleet/VanSetupScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 import { SyncQueueScreen } from '../screens/more/SyncQueueScreen.js';
 import { RequestDetailScreen } from '../screens/requests/RequestDetailScreen.js';
@@ -48,6 +50,8 @@ export const STACK_ROUTES = [
   { name: 'Requests', component: RequestsScreen, area: 'requests' },
   { name: 'RequestForm', component: RequestFormScreen, area: 'requests' },
   { name: 'RequestDetail', component: RequestDetailScreen, area: 'requests' },
+  { name: 'Manage', component: ManageScreen, area: 'manage' },
+  { name: 'VanSetup', component: VanSetupScreen, area: 'manage' },
   { name: 'SyncQueue', component: SyncQueueScreen },
 ];
 

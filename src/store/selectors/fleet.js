@@ -1,68 +1,46 @@
-import { canAccessArea, getCurrentVan, listShortLines } from '@brimful/rules';
+import { canAccessArea } from '@brimful/rules';
 import { compareText } from '../../utils/compareText.js';
 import { groupBy } from '../../utils/groupBy.js';
 import { selectUnsettledEntries } from './reorders.js';
+import { selectVanCheck } from './vanChecks.js';
+import { selectVanOptions } from './vans.js';
 
-function selectActiveVans(rows) {
-  return rows.select({ table: 'vans' }).filter(van => van.active);
-}
-
-/** The users who may drive, by name. A deactivated user keeps `vanId`, so is left out. */
+/** The users who may drive, with `usualVan`. A deactivated user keeps `vanId`. */
 export function selectDrivers(rows) {
   return rows
     .select({ table: 'users' })
     .filter(user => user.active && canAccessArea(user.role, 'van'))
+    .map(user => ({ ...user, usualVan: rows.get('vans', user.vanId) }))
     .sort((first, second) =>
       compareText(first.displayName, second.displayName),
     );
 }
 
 export function selectUncheckedVans(rows, date) {
-  return selectActiveVans(rows).filter(
-    van => !rows.get('vanChecks', { vanId: van.id, date }),
-  );
+  return rows
+    .select({ table: 'vans', where: { active: true } })
+    .filter(van => !selectVanCheck(rows, van.id, date));
 }
 
-/** Returns `{ van, drivers, check, belowFullCount }` for each active van on `date`. */
+/** Returns `{ id, reg, driverNames, check, belowFullCount }` for each active van. */
 export function selectFleet(rows, date) {
-  const driversByVanId = groupBy(
-    selectDrivers(rows),
-    driver => getCurrentVan(rows, driver, date)?.id,
-  );
   const entriesByVanId = groupBy(
     selectUnsettledEntries(rows),
     entry => entry.vanId,
   );
-  return selectActiveVans(rows)
-    .sort((first, second) => compareText(first.reg, second.reg))
-    .map(van => ({
-      van,
-      drivers: driversByVanId.get(van.id) ?? [],
-      check: rows.get('vanChecks', { vanId: van.id, date }),
-      belowFullCount: new Set(
-        entriesByVanId.get(van.id)?.map(entry => entry.itemId),
-      ).size,
-    }));
+  return selectVanOptions(rows, date).map(van => ({
+    ...van,
+    check: selectVanCheck(rows, van.id, date),
+    belowFullCount: new Set(
+      entriesByVanId.get(van.id)?.map(entry => entry.itemId),
+    ).size,
+  }));
 }
 
-/** Returns the check's short lines with their `item`, emptiest first. */
-export function selectWorstShortages(rows, check) {
-  return listShortLines(check.lines)
-    .map(line => ({ ...line, item: rows.get('items', line.itemId) }))
-    .sort(
-      (first, second) =>
-        first.present / first.fullQty - second.present / second.fullQty,
-    );
-}
-
+/** Sorted, so that editing a full level does not reorder the result. */
 export function selectVanListItemIds(rows, vanId) {
   return rows
     .select({ table: 'vanListItems', where: { vanId } })
     .map(listItem => listItem.itemId)
     .sort();
-}
-
-/** Returns undefined for an item that is not on the van list. */
-export function selectFullQuantity(rows, vanId, itemId) {
-  return rows.get('vanListItems', { vanId, itemId })?.fullQty;
 }

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { MAX_JOB_REF_LENGTH, getJobKey } from '@brimful/rules';
+import {
+  Button,
+  List,
+  SearchField,
+  Text,
+  Toolbar,
+} from '../../../components/index.js';
+import { useGetNow, useHistoryFeed, useRows } from '../../../store/index.js';
+import { selectExistingJobs } from '../../../store/selectors/manage.js';
+import { JobIcon, SearchIcon } from '../../../theme/icons.js';
+import { JobCard } from './JobCard.js';
+import { JobPartsDialog } from './JobPartsDialog.js';
+
+const NO_JOBS_STATE = {
+  icon: JobIcon,
+  title: 'No parts on jobs yet',
+  message:
+    'When an engineer uses a part, it is added up here under its job reference.',
+};
+const NO_MATCH_STATE = {
+  icon: SearchIcon,
+  tone: 'neutral',
+  title: 'No matching jobs',
+  message: 'Check the job reference, or type only part of it.',
+};
+
+const getKey = job => job.jobKey;
+
+function OlderJobs({ feed }) {
+  if (feed.isOffline) {
+    return (
+      <Text variant="detail" muted>
+        Older jobs need signal.
+      </Text>
+    );
+  }
+  if (feed.rows.length === 0) {
+    return null;
+  }
+  return (
+    <Button
+      compact
+      variant="outlined"
+      label="Show older jobs"
+      busy={feed.isLoading}
+      onPress={feed.loadMore}
+    />
+  );
+}
+
+export function JobList() {
+  const [searchText, setSearchText] = useState('');
+  const [openJobKey, setOpenJobKey] = useState(null);
+  const feed = useHistoryFeed({ feed: 'jobs', search: getJobKey(searchText) });
+  const jobs = useRows(selectExistingJobs, feed.rows, useGetNow());
+  const openJob = jobs.find(job => job.jobKey === openJobKey);
+
+  function renderJob({ item: job }) {
+    return <JobCard job={job} onOpen={setOpenJobKey} />;
+  }
+
+  return (
+    <>
+      <Toolbar>
+        <SearchField
+          label="Search by job reference"
+          maxLength={MAX_JOB_REF_LENGTH}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </Toolbar>
+      <List
+        data={jobs}
+        keyExtractor={getKey}
+        renderItem={renderJob}
+        isLoading={feed.isLoading}
+        error={feed.isOffline ? null : feed.error}
+        onRetry={feed.loadMore}
+        empty={searchText.trim() ? NO_MATCH_STATE : NO_JOBS_STATE}
+        footer={feed.hasMore && <OlderJobs feed={feed} />}
+      />
+      {openJob && (
+        <JobPartsDialog job={openJob} onClose={() => setOpenJobKey(null)} />
+      )}
+    </>
+  );
+}
