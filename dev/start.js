@@ -39,7 +39,7 @@ function getLanOptions(serverUrl) {
   if (!serverUrl) {
     return {};
   }
-  if (!URL.canParse(serverUrl) || !serverUrl.startsWith('http')) {
+  if (!URL.canParse(serverUrl) || !serverUrl.startsWith('http://')) {
     throw new StartupError(
       `BRIMFUL_SERVER_URL must be an address like http://my-mac.local:${API_PORT}.`,
     );
