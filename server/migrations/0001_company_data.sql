@@ -128,13 +128,14 @@ CREATE TABLE movements (
   at timestamptz(3) NOT NULL,
   source_id uuid NOT NULL,
   version bigint NOT NULL,
-  -- sequence precedes item_id so that a level's recent movements are found
-  -- through movements_item, not by reading its whole history from this index.
-  PRIMARY KEY (company_id, location_id, sequence, item_id),
-  UNIQUE (company_id, id),
+  PRIMARY KEY (company_id, id),
+  -- sequence is first so that the planner cannot prefer this index to
+  -- movements_level, and read a level's whole history for its recent movements.
+  UNIQUE (sequence, company_id, location_id, item_id),
   FOREIGN KEY (company_id, location_id, item_id) REFERENCES stock_levels,
   FOREIGN KEY (company_id, user_id) REFERENCES users
 );
+CREATE INDEX movements_level ON movements (company_id, location_id, item_id, at);
 CREATE INDEX movements_item ON movements (company_id, item_id, at);
 CREATE INDEX movements_time ON movements (company_id, at);
 CREATE INDEX movements_pull ON movements (company_id, version, location_id, item_id, sequence)
