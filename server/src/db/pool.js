@@ -26,6 +26,7 @@ export function createPool(databaseUrl) {
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     options: '-c jit=off -c datestyle=ISO',
     types: createTypeParsers(),
   });

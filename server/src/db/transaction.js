@@ -8,7 +8,13 @@ export async function runTransaction(pool, beginSql, work) {
   try {
     await client.query(beginSql);
     const result = await work(client);
-    await client.query('COMMIT');
+    // PostgreSQL answers COMMIT in an aborted transaction without an error.
+    const { command } = await client.query('COMMIT');
+    if (command !== 'COMMIT') {
+      throw new Error(
+        'The transaction rolled back because a statement failed.',
+      );
+    }
     return result;
   } catch (error) {
     await client.query('ROLLBACK').catch(rollbackError => {

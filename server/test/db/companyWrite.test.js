@@ -129,6 +129,16 @@ test('a write that throws stores nothing', async () => {
   assert.deepEqual(await fetchTable(firm, 'toolLoans'), []);
 });
 
+test('a write that ignores a failed statement is not reported as saved', async () => {
+  const { company } = await createTestFirm(pool);
+  await assert.rejects(
+    runCompanyWrite(pool, company.id, ({ client }) =>
+      client.query('SELECT 1 / 0').catch(() => {}),
+    ),
+    /rolled back/,
+  );
+});
+
 test('concurrent writes from two pools reserve disjoint times', async t => {
   const { company } = await createTestFirm(pool);
   const otherPool = createPool(databaseUrl);
