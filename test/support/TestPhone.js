@@ -37,14 +37,10 @@ export class TestPhone {
     );
   }
 
-  /** Starts a new engine on the same storage, stopping any earlier one. */
-  async launchApp() {
-    const { api, clock, connection, foreground, serverUrl, userId } = this;
-    await this.engine?.stop();
-    this.engine = createSyncEngine({
-      api,
-      serverUrl,
-      userId,
+  /** Returns the engine's `storage`, `network`, `appState` and `clock`. */
+  createAdapters() {
+    const { clock, connection, foreground } = this;
+    return {
       storage: this.createStorage(),
       network: {
         isConnected: connection.getState,
@@ -59,6 +55,18 @@ export class TestPhone {
         getMonotonicTime: clock.getMonotonicTime,
         setTimer: clock.setTimer,
       },
+    };
+  }
+
+  /** Starts a new engine on the same storage, stopping any earlier one. */
+  async launchApp() {
+    const { api, serverUrl, userId } = this;
+    await this.engine?.stop();
+    this.engine = createSyncEngine({
+      ...this.createAdapters(),
+      api,
+      serverUrl,
+      userId,
       onSessionExpired: () => {
         this.sessionExpiryCount += 1;
       },

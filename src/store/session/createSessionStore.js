@@ -22,8 +22,9 @@ const SIGNED_OUT_STATE = {
 /**
  * Who is using the app. `phase` is 'starting', 'signedOut', 'locked' or
  * 'active'; only an active session has an `engine`, and so any company data.
+ * `clock` is optional, and is passed to each engine.
  */
-export function createSessionStore({ device, createDemo }) {
+export function createSessionStore({ device, createDemo, clock }) {
   const { keychain, serverUrl, storage, network, appState } = device;
   let credentials = null;
   let demo = null;
@@ -54,6 +55,7 @@ export function createSessionStore({ device, createDemo }) {
     function startEngine(options, state) {
       const engine = createSyncEngine({
         appState,
+        clock,
         serverUrl,
         onSessionExpired: expireSession,
         ...options,
