@@ -5,32 +5,42 @@ import { Text } from './Text.js';
 
 /**
  * With `onPress` the whole card is a button, so `children` must hold no
- * control: pass buttons as `actions`. A `flush` card has no padding and
- * divides its children with lines, for ListRow and SwitchRow.
+ * control: pass buttons as `actions` (below) or `sideAction` (on the right).
+ * A `flush` card has no padding and divides its children with lines, for
+ * ListRow and SwitchRow.
  */
 export function Card({
   children,
   onPress,
   accessibilityLabel,
   actions,
+  sideAction,
   flush = false,
   style,
 }) {
   const bodyStyle = flush ? styles.flushBody : styles.body;
   const content = flush ? addDividers(children) : children;
+  const body = onPress ? (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={({ pressed }) => [bodyStyle, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View style={bodyStyle}>{content}</View>
+  );
   return (
     <View style={[styles.card, style]}>
-      {onPress ? (
-        <Pressable
-          role="button"
-          aria-label={accessibilityLabel}
-          onPress={onPress}
-          style={({ pressed }) => [bodyStyle, pressed && styles.pressed]}
-        >
-          {content}
-        </Pressable>
+      {sideAction ? (
+        <View style={styles.splitRow}>
+          <View style={styles.splitBody}>{body}</View>
+          <View style={styles.sideAction}>{sideAction}</View>
+        </View>
       ) : (
-        <View style={bodyStyle}>{content}</View>
+        body
       )}
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
@@ -78,6 +88,14 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: colors.pressed },
   divided: { borderTopWidth: sizes.border, borderTopColor: colors.divider },
   actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  splitRow: { flexDirection: 'row', flexWrap: 'wrap' },
+  splitBody: { flexGrow: 1, flexBasis: '55%' },
+  sideAction: {
+    justifyContent: 'center',
+    marginLeft: 'auto',
+    paddingVertical: spacing.md,
+    paddingRight: spacing.lg,
+  },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

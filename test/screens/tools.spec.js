@@ -1,5 +1,5 @@
 import { writeRows } from '../../server/test/support/firm.js';
-import { getButton, tapButton } from '../support/browser/actions.js';
+import { getButton, openTab, tapButton } from '../support/browser/actions.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { test } from '../support/browser/fixtures.js';
 import {
@@ -41,6 +41,13 @@ test('the tool lists and their dialogs', async ({ openPhone }) => {
 
   await page.getByRole('searchbox').fill('drill');
   await captureScreen(page, 'tools/search');
+
+  await openTab(page, 'More');
+  await page.getByRole('radio', { name: 'Engineer' }).click();
+  await getButton(page, 'Exit demo').waitFor({ state: 'hidden' });
+  await openTab(page, 'Tools');
+  await page.getByRole('searchbox').fill('zzzz');
+  await captureScreen(page, 'tools/search-empty');
   await tapButton(page, 'Scan a barcode');
   await presentBarcode(page, 'WR-105');
   await page.getByText('Already booked out').waitFor();

@@ -10,6 +10,7 @@ import {
 import { useCompany, useQueueActions } from '../../store/index.js';
 import { formatDateTime } from '../../utils/formatTime.js';
 import { DiscardChangeDialog } from './DiscardChangeDialog.js';
+import { useRetry } from './useRetry.js';
 
 const STATUS_TAGS = {
   pending: { label: 'Waiting', tone: 'warning' },
@@ -19,7 +20,8 @@ const STATUS_TAGS = {
 };
 
 function ChangeActions({ change }) {
-  const { retryNow, dismissRefusal } = useQueueActions();
+  const { dismissRefusal } = useQueueActions();
+  const retrySending = useRetry();
   const [isDiscarding, setIsDiscarding] = useState(false);
   if (change.status === 'refused') {
     return (
@@ -41,7 +43,11 @@ function ChangeActions({ change }) {
           onPress={() => setIsDiscarding(true)}
         />
         {change.status === 'failed' && (
-          <Button compact label="Retry" onPress={() => retryNow(change.id)} />
+          <Button
+            compact
+            label="Retry"
+            onPress={() => retrySending(change.id)}
+          />
         )}
       </ButtonRow>
       {isDiscarding && (

@@ -35,8 +35,8 @@ export function RefusalDialog() {
         <Text variant="bodyStrong">{`And ${hiddenCount} more.`}</Text>
       )}
       <Text muted>
-        This has been undone on your phone. The details stay in More until you
-        dismiss them.
+        {refusals.length === 1 ? 'This has' : 'These have'} been undone on your
+        phone. The details stay in More until you dismiss them.
       </Text>
     </Dialog>
   );

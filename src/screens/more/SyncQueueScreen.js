@@ -22,6 +22,8 @@ export function SyncQueueScreen({ navigation }) {
     <Screen title="Sync queue" onBack={navigation.goBack} scroll={false}>
       <List
         data={changes}
+        // The queue is the phone's own, so it is never out of date.
+        isOffline={false}
         renderItem={renderChange}
         header={<SyncStatusCard />}
         empty={EMPTY_STATE}

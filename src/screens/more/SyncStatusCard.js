@@ -1,17 +1,14 @@
 import { Button, Card, ListRow } from '../../components/index.js';
-import {
-  useCompany,
-  useQueueActions,
-  useSyncStatus,
-} from '../../store/index.js';
+import { useCompany, useSyncStatus } from '../../store/index.js';
 import { SyncIcon } from '../../theme/icons.js';
 import { formatDateTime } from '../../utils/formatTime.js';
 import { summarizeSync } from './syncSummary.js';
+import { useRetry } from './useRetry.js';
 
 export function SyncStatusCard() {
   const status = useSyncStatus();
   const { timeZone } = useCompany();
-  const { retryNow } = useQueueActions();
+  const retrySending = useRetry();
   const { label, icon, tone } = summarizeSync(status);
   const { queueCount, isOffline, isSending, lastPullAt } = status;
   const details = [
@@ -25,7 +22,7 @@ export function SyncStatusCard() {
       icon={SyncIcon}
       label="Retry now"
       busy={isSending}
-      onPress={() => retryNow()}
+      onPress={() => retrySending()}
     />
   );
   return (

@@ -1,12 +1,12 @@
 import { canEditRequest, isManager } from '@brimful/rules';
 import {
+  Button,
   Card,
   EmptyState,
   Footer,
   ListRow,
   Screen,
   SectionHeading,
-  Button,
 } from '../../components/index.js';
 import { useCurrentUser, useRefresh, useRow } from '../../store/index.js';
 import { isRequestOpen } from '../../store/selectors/requests.js';

@@ -1,16 +1,14 @@
 import { canBookToolOut, canReturnTool } from '@brimful/rules';
 import {
-  Button,
   EmptyState,
   Footer,
   List,
   Screen,
   SectionHeading,
-  Text,
-  Notice,
 } from '../../components/index.js';
 import { useCurrentUser, useHistoryFeed, useRow } from '../../store/index.js';
 import { FlagIcon, HistoryIcon, ToolIcon } from '../../theme/icons.js';
+import { OlderEntries } from '../shared/OlderEntries.js';
 import { BookInDialog } from './BookInDialog.js';
 import { BookOutDialog } from './BookOutDialog.js';
 import { FlagDialog } from './FlagDialog.js';
@@ -29,35 +27,6 @@ function renderEvent({ item }) {
   return <ToolEventCard event={item} />;
 }
 
-function OlderEntries({ feed }) {
-  const { isOffline, isLoading, error, loadMore } = feed;
-  if (isOffline) {
-    return (
-      <Text variant="detail" muted>
-        Older entries need signal.
-      </Text>
-    );
-  }
-  if (error) {
-    return (
-      <Notice
-        tone="warning"
-        message={error}
-        action={{ label: 'Try again', onPress: loadMore }}
-      />
-    );
-  }
-  return (
-    <Button
-      compact
-      variant="plain"
-      label="Show older"
-      busy={isLoading}
-      onPress={loadMore}
-    />
-  );
-}
-
 function ToolHistory({ tool, openDialog }) {
   const feed = useHistoryFeed({ feed: 'toolEvents', id: tool.id });
   return (
@@ -71,7 +40,7 @@ function ToolHistory({ tool, openDialog }) {
         </>
       }
       empty={feed.hasMore ? null : NO_HISTORY_STATE}
-      footer={feed.hasMore && <OlderEntries feed={feed} />}
+      footer={<OlderEntries feed={feed} />}
     />
   );
 }

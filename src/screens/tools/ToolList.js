@@ -3,28 +3,28 @@ import { memo, useCallback } from 'react';
 import { List } from '../../components/index.js';
 import { useCurrentUser } from '../../store/index.js';
 import { BookOutButton, ClearButtons, HolderButtons } from './ToolButtons.js';
-import { ToolCard } from './ToolCard.js';
+import { CompactToolCard, ToolCard } from './ToolCard.js';
 import { useToolDialog } from './useToolDialog.js';
 
-function getButtonsComponent(tool, user) {
-  if (tool.holderId === user.id) {
-    return HolderButtons;
-  }
-  if (canBookToolOut(tool)) {
-    return BookOutButton;
-  }
-  return tool.fault && isManager(user) ? ClearButtons : null;
-}
-
 function ToolRow({ tool, showsStatus, openDialog }) {
-  const Buttons = getButtonsComponent(tool, useCurrentUser());
-  return (
-    <ToolCard
-      tool={tool}
-      showsStatus={showsStatus}
-      actions={Buttons && <Buttons tool={tool} openDialog={openDialog} />}
-    />
-  );
+  const user = useCurrentUser();
+  const buttonProps = { tool, openDialog };
+  if (canBookToolOut(tool)) {
+    return (
+      <CompactToolCard
+        tool={tool}
+        button={<BookOutButton {...buttonProps} />}
+      />
+    );
+  }
+  const canClearFault = tool.fault !== null && isManager(user);
+  const actions =
+    tool.holderId === user.id ? (
+      <HolderButtons {...buttonProps} />
+    ) : (
+      canClearFault && <ClearButtons {...buttonProps} />
+    );
+  return <ToolCard tool={tool} showsStatus={showsStatus} actions={actions} />;
 }
 
 const MemoizedToolRow = memo(ToolRow);

@@ -37,6 +37,7 @@ function AvailableTools({ userId }) {
   );
   return (
     <ToolList
+      showsStatus
       tools={tools}
       footer={toolsWithOthers.length > 0 && toggleButton}
       empty={{

@@ -1,0 +1,116 @@
+import {
+  getButton,
+  openTab,
+  signIn,
+  signOut,
+  tapButton,
+  waitForEmptyQueue,
+} from '../support/browser/actions.js';
+import { expect, test } from '../support/browser/fixtures.js';
+import {
+  blockSending,
+  exhaustRetries,
+} from '../support/browser/queueActions.js';
+import {
+  openRequests,
+  raiseRequest,
+} from '../support/browser/requestActions.js';
+import { setSwitches } from '../support/previewControls.js';
+
+async function fetchSavedRequests({ pool }) {
+  const { rows } = await pool.query(
+    'SELECT user_id AS "userId", qty FROM requests ORDER BY qty',
+  );
+  return rows;
+}
+
+async function raiseRequestsOffline(page, item, quantities) {
+  await setSwitches(page, { hasSignal: false });
+  for (const quantity of quantities) {
+    await raiseRequest(page, { itemName: item.name, quantity });
+  }
+}
+
+test('an expired session keeps unsent changes and sends them after sign-in', async ({
+  openPhone,
+  backend,
+  firm,
+}) => {
+  const page = await openPhone(firm.engineer);
+  await raiseRequestsOffline(page, firm.item, [4]);
+  await backend.pool.query('UPDATE oauth_records SET expires_at = now()');
+  await setSwitches(page, { hasSignal: true });
+  await expect(page.getByText(/You have been signed out/)).toBeVisible();
+  expect(await fetchSavedRequests(backend)).toEqual([]);
+
+  await signIn(page, backend, firm.engineer);
+  await waitForEmptyQueue(page);
+  expect(await fetchSavedRequests(backend)).toEqual([
+    { userId: firm.engineer.id, qty: 4 },
+  ]);
+});
+
+test('changes left at sign-out wait for the user who made them', async ({
+  openPhone,
+  backend,
+  firm,
+}) => {
+  const page = await openPhone(firm.engineer);
+  await raiseRequestsOffline(page, firm.item, [1, 2, 3]);
+
+  await test.step('signing out warns of the three changes', async () => {
+    await openTab(page, 'More');
+    await tapButton(page, 'Sign out');
+    const dialog = page.getByRole('dialog');
+    await expect(dialog).toContainText('3 changes have not been sent');
+    await tapButton(dialog, 'Sign out');
+    await getButton(page, 'Try the demo').waitFor();
+    await setSwitches(page, { hasSignal: true });
+  });
+
+  await test.step('the next user sees and sends none of them', async () => {
+    await signIn(page, backend, firm.manager);
+    await waitForEmptyQueue(page);
+    await openRequests(page);
+    await expect(page.getByText('No requests yet')).toBeVisible();
+    await tapButton(page, 'Back');
+    await signOut(page);
+    expect(await fetchSavedRequests(backend)).toEqual([]);
+  });
+
+  await test.step('all three save as the first user’s on return', async () => {
+    await signIn(page, backend, firm.engineer);
+    await waitForEmptyQueue(page);
+    expect(await fetchSavedRequests(backend)).toEqual(
+      [1, 2, 3].map(qty => ({ userId: firm.engineer.id, qty })),
+    );
+  });
+});
+
+test.describe('a change that has failed ten times', () => {
+  let page;
+
+  test.beforeEach(async ({ openPhone, firm }) => {
+    page = await openPhone(firm.engineer);
+    await blockSending(page);
+    await raiseRequest(page, { itemName: firm.item.name, quantity: 4 });
+    await exhaustRetries(page);
+  });
+
+  test('is saved once by Retry', async ({ backend, firm }) => {
+    await page.unrouteAll();
+    await tapButton(page, 'Retry');
+    await waitForEmptyQueue(page);
+    expect(await fetchSavedRequests(backend)).toEqual([
+      { userId: firm.engineer.id, qty: 4 },
+    ]);
+  });
+
+  test('is rolled back by Discard', async () => {
+    await tapButton(page, 'Discard');
+    await tapButton(page.getByRole('dialog'), 'Discard');
+    await waitForEmptyQueue(page);
+    await openRequests(page);
+    await expect(page.getByText('No requests yet')).toBeVisible();
+  });
+});
