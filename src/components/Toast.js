@@ -63,6 +63,10 @@ export function showToast(message, { tone = 'success', detail } = {}) {
   );
 }
 
+export function hideToast() {
+  ToastMessage.hide();
+}
+
 const styles = StyleSheet.create({
   // Touches pass through, so that a toast never blocks the Back button.
   toast: {

@@ -41,7 +41,7 @@ export { Text } from './Text.js';
 export { TextField } from './TextField.js';
 export { Tile } from './Tile.js';
 export { Timeline } from './Timeline.js';
-export { showToast } from './Toast.js';
+export { hideToast, showToast } from './Toast.js';
 export { Toolbar } from './Toolbar.js';
 export { UnsentMark } from './UnsentMark.js';
 export { Wordmark } from './Wordmark.js';

@@ -90,9 +90,9 @@ test('changes left at sign-out wait for the user who made them', async ({
 test.describe('a change that has failed ten times', () => {
   let page;
 
-  test.beforeEach(async ({ openPhone, firm }) => {
+  test.beforeEach(async ({ openPhone, backend, firm }) => {
     page = await openPhone(firm.engineer);
-    await blockSending(page);
+    await blockSending(page, backend);
     await raiseRequest(page, { itemName: firm.item.name, quantity: 4 });
     await exhaustRetries(page);
   });

@@ -124,6 +124,7 @@ test('Acceptance check 6: Double booking', async ({
   await expect(secondPage.getByRole('dialog')).toContainText(
     'Already booked out',
   );
+  expect(await secondPage.getByText('Booked out to you').count()).toBe(0);
   await tapButton(secondPage, 'OK');
   await openToolSection(secondPage, 'Mine');
   await expect(secondPage.getByText('You have no tools out')).toBeVisible();

@@ -1,9 +1,10 @@
+import { writeRows } from '../../server/test/support/firm.js';
 import {
   getButton,
   getQueueBadge,
+  requestPull,
   tapButton,
 } from '../support/browser/actions.js';
-import { writeRows } from '../../server/test/support/firm.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { test } from '../support/browser/fixtures.js';
 import {
@@ -32,7 +33,7 @@ test('changes that wait, fail and are refused', async ({
   await getQueueBadge(page).click();
   await captureScreen(page, 'queue/waiting');
 
-  await blockSending(page);
+  await blockSending(page, backend);
   await setSwitches(page, { hasSignal: true });
   await exhaustRetries(page);
   await captureScreen(page, 'queue/failed');
@@ -49,4 +50,9 @@ test('changes that wait, fail and are refused', async ({
   await captureScreen(page, 'queue/refused-dialog');
   await tapButton(page, 'OK');
   await captureScreen(page, 'queue/refused');
+
+  await backend.pool.query('UPDATE oauth_records SET expires_at = now()');
+  await requestPull(page);
+  await getButton(page, 'Sign in').waitFor();
+  await captureScreen(page, 'queue/session-expired');
 });

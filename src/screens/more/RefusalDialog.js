@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { Dialog, Notice, Text } from '../../components/index.js';
+import { Dialog, Notice, Text, hideToast } from '../../components/index.js';
 import { useRefusalListener } from '../../store/index.js';
 
 const MAX_SHOWN_COUNT = 3;
@@ -8,10 +8,11 @@ const MAX_SHOWN_COUNT = 3;
 export function RefusalDialog() {
   const [refusals, setRefusals] = useState([]);
   useRefusalListener(
-    useCallback(
-      newRefusals => setRefusals(shown => [...shown, ...newRefusals]),
-      [],
-    ),
+    useCallback(newRefusals => {
+      // The toast may still be announcing the refused change as saved.
+      hideToast();
+      setRefusals(shown => [...shown, ...newRefusals]);
+    }, []),
   );
   const hiddenCount = refusals.length - MAX_SHOWN_COUNT;
   return (

@@ -13,6 +13,11 @@ function getToolCard(name) {
   return screen.getByRole('button', { name: new RegExp(`^${name}`) });
 }
 
+/** Also waits for the first page of history. */
+function openToolDetail(name) {
+  return act(async () => fireEvent.press(getToolCard(name)));
+}
+
 /** Buttons behind the dialog have the same text, but longer labels. */
 async function confirmDialog(label) {
   const elements = await screen.findAllByLabelText(label);
@@ -113,7 +118,7 @@ test('Book out warns of an overdue test', async () => {
 test('an engineer cannot clear a fault or set the test date', async () => {
   await openTools('engineer', 'Out of service');
   expect(screen.queryByLabelText(/^Clear/)).toBeNull();
-  fireEvent.press(getToolCard('Power Flushing Machine'));
+  await openToolDetail('Power Flushing Machine');
   await expectText('Booked in with a fault');
   expect(screen.queryByLabelText(/^Clear|^Test or calibration/)).toBeNull();
 });
@@ -131,7 +136,7 @@ describe('a tool’s history', () => {
 
   beforeEach(async () => {
     ({ phone } = await openTools('manager', 'Mine'));
-    fireEvent.press(getToolCard('Drain Inspection Camera'));
+    await openToolDetail('Drain Inspection Camera');
   });
 
   test('records a cleared flag', async () => {

@@ -4,8 +4,10 @@ import { getButton } from './actions.js';
 const FAILED_ATTEMPT_COUNT = 10;
 
 /** Drops every attempt to send changes, while the phone still has signal. */
-export function blockSending(page) {
-  return page.route('**/batch', route => route.abort());
+export function blockSending(page, backend) {
+  return page.route(`${backend.url}/**`, route =>
+    route.request().method() === 'GET' ? route.continue() : route.abort(),
+  );
 }
 
 /** After blockSending, taps "Retry now" until the queue's changes are marked failed. */
