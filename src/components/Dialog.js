@@ -23,6 +23,7 @@ import { Text } from './Text.js';
  * @param {string|null} [props.cancelLabel] The left-hand pill, which calls
  *   `onClose`; null omits it.
  * @param {string} [props.error] Shown above the buttons.
+ * @param {ReactNode} [props.actions] Further buttons, above the two pills.
  * @param {boolean} [props.flush] Removes the body's padding, for rows.
  * @param {ReactNode} [props.overlay] Dialogs or modals that open over this one.
  */
@@ -31,6 +32,7 @@ export function Dialog({
   title,
   message,
   error,
+  actions,
   confirm,
   cancelLabel = confirm ? 'Cancel' : 'Close',
   onClose,
@@ -75,6 +77,7 @@ export function Dialog({
             </ScrollArea>
             <View style={styles.actions}>
               {error ? <Notice tone="danger" message={error} /> : null}
+              {actions}
               <ButtonRow>
                 {cancelLabel && (
                   <Button

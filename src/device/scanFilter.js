@@ -1,5 +1,5 @@
 import { normalizeBarcode } from '@brimful/rules';
-import { createSightingFilter } from './sightingFilter.js';
+import { ABSENCE_TIMEOUT_MS, createSightingFilter } from './sightingFilter.js';
 
 // A misread rarely repeats, so it does not interrupt scanning.
 const UNKNOWN_CODE_READ_COUNT = 3;
@@ -7,7 +7,7 @@ const UNKNOWN_CODE_READ_COUNT = 3;
 /**
  * Reduces camera frames to one code per product sighted. Packaging often shows
  * several codes: those with one identity are reported once, and an unknown code
- * that has shared a frame with a known one is never reported.
+ * that has just shared a frame with a known one is not reported.
  *
  * @param {(code: string) => ?string} identifyCode Returns null for an unknown code.
  */
@@ -16,7 +16,7 @@ export function createScanFilter(identifyCode) {
   const unknownFilter = createSightingFilter({
     requiredReadCount: UNKNOWN_CODE_READ_COUNT,
   });
-  const ignoredKeys = new Set();
+  const sharedFrameTimesByKey = new Map();
   const identitiesByCode = new Map();
   let lastCodes = [];
 
@@ -26,6 +26,11 @@ export function createScanFilter(identifyCode) {
       identitiesByCode.set(code, identifyCode(code));
     }
     return identitiesByCode.get(code);
+  }
+
+  function isBesideKnownCode(key) {
+    const sharedAt = sharedFrameTimesByKey.get(key) ?? -Infinity;
+    return Date.now() - sharedAt < ABSENCE_TIMEOUT_MS;
   }
 
   function filterCodes(codes) {
@@ -43,10 +48,12 @@ export function createScanFilter(identifyCode) {
     if (knownCodes.size === 0) {
       return unknownFilter
         .filterCodes(unknownCodes.keys())
-        .filter(key => !ignoredKeys.has(key))
+        .filter(key => !isBesideKnownCode(key))
         .map(key => unknownCodes.get(key));
     }
-    unknownCodes.forEach((_code, key) => ignoredKeys.add(key));
+    unknownCodes.forEach((_code, key) =>
+      sharedFrameTimesByKey.set(key, Date.now()),
+    );
     return knownFilter
       .filterCodes(knownCodes.keys())
       .map(identity => knownCodes.get(identity));

@@ -30,7 +30,7 @@ export function ScanAnythingButton() {
         <ItemScanner
           hint={
             canAccessArea(role, 'tools')
-              ? 'Point the camera at a barcode or a tool’s tag'
+              ? 'Scan a barcode or a tool’s tag'
               : undefined
           }
           onScanItem={setItemMatch}

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Dialog, Tag, Text } from '../../components/index.js';
+import { StyleSheet, View } from 'react-native';
+import { Button, Dialog, Tag, Text } from '../../components/index.js';
 import { useCurrentVan } from '../../store/index.js';
+import { LocationIcon } from '../../theme/icons.js';
 import { ItemActionButtons } from '../catalogue/ItemActionButtons.js';
 import { LevelFreshness } from '../catalogue/LevelFreshness.js';
 import { LevelSummary } from '../catalogue/LevelSummary.js';
@@ -12,7 +14,6 @@ export function ScannedItemDialog({ item, packSize, onClose }) {
   const navigation = useNavigation();
   const van = useCurrentVan();
   const actions = useItemActions(item, packSize);
-  const hasActions = actions.length > 0;
 
   function openRoute(route, params) {
     onClose();
@@ -22,24 +23,35 @@ export function ScannedItemDialog({ item, packSize, onClose }) {
   return (
     <Dialog
       title={item.name}
-      confirm={{
-        label: 'All levels',
-        variant: hasActions ? 'outlined' : 'primary',
-        onPress: () => openRoute('ItemDetail', { itemId: item.id }),
-      }}
+      actions={
+        actions.length > 0 && (
+          <ItemActionButtons actions={actions} onNavigate={openRoute} />
+        )
+      }
       onClose={onClose}
     >
-      <Text muted>
-        {packSize === 1
-          ? item.sku
-          : `${item.sku} · ${describePack(packSize, item.unit)}`}
-      </Text>
+      <View style={styles.row}>
+        <Text muted style={styles.code}>
+          {packSize === 1
+            ? item.sku
+            : `${item.sku} · ${describePack(packSize, item.unit)}`}
+        </Text>
+        <Button
+          compact
+          variant="plain"
+          icon={LocationIcon}
+          label="All levels"
+          onPress={() => openRoute('ItemDetail', { itemId: item.id })}
+        />
+      </View>
       {!item.active && <Tag tone="warning" label="No longer stocked" />}
       <LevelSummary item={item} vanId={van?.id} />
       <LevelFreshness />
-      {hasActions && (
-        <ItemActionButtons actions={actions} onNavigate={openRoute} />
-      )}
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  code: { flexGrow: 1, flexBasis: '40%' },
+});

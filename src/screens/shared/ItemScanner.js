@@ -1,14 +1,10 @@
-import { useCallback } from 'react';
 import { Footer, FullScreenModal } from '../../components/index.js';
 import { useRowReader } from '../../store/index.js';
-import {
-  getCodeIdentity,
-  selectScannedTool,
-} from '../../store/selectors/scanning.js';
+import { selectScannedTool } from '../../store/selectors/scanning.js';
 import { CodeLookupDialog } from './CodeLookupDialog.js';
 import { Viewfinder } from './Viewfinder.js';
 import { useCameraShutdown } from './useCameraShutdown.js';
-import { isSameCode, useCodeLookup } from './useCodeLookup.js';
+import { useCodeLookup } from './useCodeLookup.js';
 
 const SECOND_READ_HINT = 'Scan the same barcode again, to rule out a misread';
 
@@ -35,16 +31,6 @@ export function ItemScanner({
     useCameraShutdown(onClose);
   const lookup = useCodeLookup(match => deliverResult(onScanItem, match));
   const expectedCode = lookup.step === 'secondRead' ? lookup.code : null;
-
-  const identifyCode = useCallback(
-    code => {
-      if (expectedCode) {
-        return isSameCode(code, expectedCode) ? expectedCode : null;
-      }
-      return getCodeIdentity(rows, code);
-    },
-    [rows, expectedCode],
-  );
 
   function deliverResult(onResult, result) {
     if (isContinuous) {
@@ -88,7 +74,7 @@ export function ItemScanner({
       <Viewfinder
         hint={expectedCode ? SECOND_READ_HINT : hint}
         isActive={isActive}
-        identifyCode={identifyCode}
+        expectedCode={expectedCode}
         onScan={handleScan}
         onClose={closeScanner}
       />

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useMemo, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   IconButton,
@@ -9,22 +9,22 @@ import {
 } from '../../components/index.js';
 import { CameraView } from '../../device/CameraView.js';
 import { useDevice } from '../../device/DeviceContext.js';
-import { createScanFilter } from '../../device/scanFilter.js';
 import { CloseIcon, TorchIcon, TorchOffIcon } from '../../theme/icons.js';
 import { colors, radii, sizes, spacing } from '../../theme/tokens.js';
+import { useScanFilter } from './useScanFilter.js';
 
 const FRAME_WIDTH = 300;
 const FRAME_HEIGHT = 200;
 
 /**
  * The inside of a scanner's FullScreenModal. It calls `onScan(code)` once per
- * sighting, except while an overlay covers it. A new `identifyCode` (see
- * createScanFilter) forgets the labels in view.
+ * sighting, except while an overlay covers it. Given `expectedCode`, it
+ * reports that code even if it is already in view, and prefers it to any other.
  */
 export function Viewfinder({
   hint = 'Point the camera at a barcode',
   isActive,
-  identifyCode,
+  expectedCode,
   onScan,
   onClose,
 }) {
@@ -33,7 +33,7 @@ export function Viewfinder({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
-  const filter = useMemo(() => createScanFilter(identifyCode), [identifyCode]);
+  const filter = useScanFilter(expectedCode);
   useAnnouncement(hint);
 
   useEffect(() => {

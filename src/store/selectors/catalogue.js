@@ -1,7 +1,7 @@
 import { getLevelQuantity, sumQuantities } from '@brimful/rules';
 import { compareText } from '../../utils/compareText.js';
 
-const MAX_LISTED_SITE_COUNT = 2;
+const SITE_LABELS = { shop: 'Shop', yard: 'Yard' };
 const KIND_RANKS = { shop: 0, yard: 1, van: 2 };
 
 function compareLocations(first, second) {
@@ -11,30 +11,23 @@ function compareLocations(first, second) {
   );
 }
 
-/** A site is an active shop or yard. */
-function selectSites(rows) {
-  return rows
-    .select({
-      table: 'locations',
-      where: { kind: ['shop', 'yard'], active: true },
-    })
-    .sort(compareLocations);
-}
-
 /**
- * Returns up to three `{ label, quantity }`: the sites, totalled if there are
- * many, and the van `vanId`. It reads by key, so it is cheap enough for a list row.
+ * Returns up to three `{ label, quantity }`: all shops, all yards, and the van
+ * `vanId`. It reads by key, so it is cheap enough for a list row.
  */
 export function selectLevelSummary(rows, itemId, vanId) {
-  const siteLevels = selectSites(rows).map(site => ({
-    label: site.name,
-    quantity: getLevelQuantity(rows, site.id, itemId),
-  }));
-  const total = sumQuantities(siteLevels.map(({ quantity }) => quantity));
-  const summary =
-    siteLevels.length > MAX_LISTED_SITE_COUNT
-      ? [{ label: 'In stores', quantity: total }]
-      : siteLevels;
+  const summary = [];
+  for (const [kind, label] of Object.entries(SITE_LABELS)) {
+    const quantities = rows
+      .select({ table: 'locations', where: { kind, active: true } })
+      .map(location => getLevelQuantity(rows, location.id, itemId));
+    if (quantities.length > 0) {
+      summary.push({
+        label: quantities.length === 1 ? label : `${label}s`,
+        quantity: sumQuantities(quantities),
+      });
+    }
+  }
   if (vanId) {
     summary.push({
       label: 'My van',

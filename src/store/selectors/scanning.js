@@ -2,7 +2,8 @@ import { findBarcodeMatches, normalizeBarcode } from '@brimful/rules';
 import { compareText } from '../../utils/compareText.js';
 
 const BARCODE_DIGITS = /^\d{8,}$/;
-const TRAILING_BARCODE_DIGITS = /\d{8,}$/;
+const TRAILING_GTIN_FORMS = [/\d{14}$/, /\d{13}$/, /\d{12}$/, /\d{8}$/];
+const GTIN_14 = /^\d{14}$/;
 
 /** A shelf label often carries the SKU, in either case. */
 function findSkuMatches(rows, code) {
@@ -58,9 +59,12 @@ export function findSubmittedCode(rows, submittedText) {
   if (text === '') {
     return null;
   }
-  if (BARCODE_DIGITS.test(normalizeBarcode(text)) || isKnownCode(rows, text)) {
+  const barcode = normalizeBarcode(text);
+  if (GTIN_14.test(barcode) || isKnownCode(rows, text)) {
     return text;
   }
-  const [digits] = text.match(TRAILING_BARCODE_DIGITS) ?? [];
-  return digits && isKnownCode(rows, digits) ? digits : null;
+  const appendedCode = TRAILING_GTIN_FORMS.map(
+    form => form.exec(text)?.[0],
+  ).find(digits => digits && isKnownCode(rows, digits));
+  return appendedCode ?? (BARCODE_DIGITS.test(barcode) ? text : null);
 }
