@@ -17,7 +17,7 @@ const CHART_THEME = {
   axis: colors.divider,
   text: colors.text,
   mutedText: colors.textMuted,
-  series: [colors.navy],
+  series: [colors.slate],
   typography: {
     fontFamily: Platform.select({ ios: 'System', default: 'sans-serif' }),
     axisLabelSize: typography.caption.fontSize,

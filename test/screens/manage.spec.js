@@ -66,7 +66,7 @@ test('Manage in the demo', async ({ openPhone }) => {
   await tapButton(page, 'Mark all ordered');
   await captureScreen(page, 'manage/reorders-confirm');
   await tapButton(page, 'Cancel');
-  await chooseOption(page, 'By item');
+  await tapButton(page, 'Group by item');
   await page.getByRole('checkbox', { name: /^15mm/ }).first().click();
   await captureScreen(page, 'manage/reorders-by-item');
   await selectManageSection(page, 'Jobs');

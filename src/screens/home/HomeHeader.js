@@ -47,7 +47,7 @@ export function CompanyBar() {
         <QueueBadge />
         <Pressable
           role="button"
-          aria-label="Your profile"
+          accessibilityHint="Opens your profile"
           onPress={() => openDestination(toTab('More'))}
           style={({ pressed }) => [styles.profile, pressed && styles.pressed]}
         >

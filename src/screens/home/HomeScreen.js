@@ -11,6 +11,7 @@ import { ScanAnythingButton } from '../scan/ScanAnythingButton.js';
 import { HomeChart } from './HomeChart.js';
 import { CompanyBar, Greeting, TILE_OVERLAP } from './HomeHeader.js';
 import { HomeTiles } from './HomeTiles.js';
+import { NewCompanyNotice } from './NewCompanyNotice.js';
 import { OpenTakeCards } from './OpenTakeCards.js';
 import { StatusCards } from './StatusCards.js';
 import { TestsDueCard } from './TestsDueCard.js';
@@ -30,6 +31,7 @@ export function HomeScreen() {
         <Greeting />
         <View style={styles.cards}>
           <HomeTiles />
+          <NewCompanyNotice />
           {role === 'manager' && <WaitingCard />}
           <StatusCards />
           {role === 'stores' ? <OpenTakeCards /> : <TestsDueCard />}

@@ -1,4 +1,4 @@
-import { canAccessArea, getRowKey } from '@brimful/rules';
+import { canAccessArea, getRowKey, isManager } from '@brimful/rules';
 import { Grid, StatusCard } from '../../components/index.js';
 import {
   useCompany,
@@ -20,7 +20,7 @@ import {
 } from '../../theme/icons.js';
 import { formatClockTime } from '../../utils/formatTime.js';
 import { summarizeSync } from '../more/syncSummary.js';
-import { toTab, useOpenDestination } from './destinations.js';
+import { toManageSection, toTab, useOpenDestination } from './destinations.js';
 
 function LinkedStatusCard({ destination, ...cardProps }) {
   const openDestination = useOpenDestination();
@@ -31,7 +31,7 @@ function LinkedStatusCard({ destination, ...cardProps }) {
 
 function summarizeVanCheck(van, check, timeZone) {
   if (!van) {
-    return { value: 'No van', tone: 'neutral', detail: 'None assigned to you' };
+    return { value: 'No van', tone: 'neutral', detail: 'None assigned' };
   }
   if (!check) {
     return { value: 'Not done', tone: 'warning', detail: 'Due today' };
@@ -61,26 +61,27 @@ function VanCheckCard() {
 }
 
 function describeOpenRequests(requests) {
-  const countWithStatus = status =>
-    requests.filter(request => request.status === status).length;
-  if (countWithStatus('picked') > 0) {
-    return `${countWithStatus('picked')} picked`;
+  const raisedCount = requests.filter(
+    ({ status }) => status === 'raised',
+  ).length;
+  if (raisedCount > 0) {
+    return `${raisedCount} awaiting approval`;
   }
-  if (countWithStatus('raised') > 0) {
-    return `${countWithStatus('raised')} awaiting approval`;
-  }
-  return requests.length > 0 ? 'Waiting to be picked' : 'Nothing waiting';
+  return requests.length > 0 ? 'All approved' : 'Nothing waiting';
 }
 
 function OpenRequestsCard() {
   const requests = useRows(selectOpenRequests);
+  const destination = isManager(useCurrentUser())
+    ? toManageSection('requests')
+    : { name: 'Requests' };
   return (
     <LinkedStatusCard
       label="Open requests"
       icon={RequestIcon}
       value={requests.length}
       detail={describeOpenRequests(requests)}
-      destination={{ name: 'Requests' }}
+      destination={destination}
     />
   );
 }
@@ -102,7 +103,7 @@ function OpenTakesCard() {
   const openTakes = useRows(selectTakes).filter(take => take.status === 'open');
   return (
     <LinkedStatusCard
-      label="Open stock takes"
+      label="Open takes"
       icon={CountIcon}
       value={openTakes.length}
       detail={openTakes.length > 0 ? 'Being counted' : 'None in progress'}

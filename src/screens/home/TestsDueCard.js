@@ -28,7 +28,7 @@ export function TestsDueCard() {
         icon={CalendarIcon}
         tone={isOverdue ? 'danger' : 'warning'}
         title={`${formatCount(tools.length, 'tool test')} due`}
-        subtitle={`${earliestTool.name} ${isOverdue ? 'was due on' : 'is due on'} ${dueDate}`}
+        subtitle={`${earliestTool.name}\n${isOverdue ? 'Was due' : 'Due'} ${dueDate}`}
         onPress={() => openDestination(destination)}
       />
     </Card>

@@ -1,12 +1,7 @@
 import { Card, CountBadge, ListRow } from '../../components/index.js';
 import { useToday } from '../../store/index.js';
 import { selectWaitingCounts } from '../../store/selectors/manage.js';
-import {
-  FlagIcon,
-  ReorderIcon,
-  RequestIcon,
-  VanIcon,
-} from '../../theme/icons.js';
+import { FlagIcon, ReorderIcon, VanIcon } from '../../theme/icons.js';
 import { toManageSection, useOpenDestination } from './destinations.js';
 import { useDeferredRows } from './useDeferredRows.js';
 
@@ -16,12 +11,6 @@ const ROWS = [
     icon: ReorderIcon,
     title: 'Lines to order',
     emptyTitle: 'Nothing to order',
-  },
-  {
-    section: 'requests',
-    icon: RequestIcon,
-    title: 'Requests waiting',
-    emptyTitle: 'No requests waiting',
   },
   {
     section: 'tools',
@@ -37,7 +26,10 @@ const ROWS = [
   },
 ];
 
-/** What waits for a manager. The rows paint before their counts, so nothing shifts. */
+/**
+ * What waits for a manager, apart from requests, which have a status card. The
+ * rows paint before their counts, so that the layout does not shift.
+ */
 export function WaitingCard() {
   const counts = useDeferredRows(selectWaitingCounts, useToday()) ?? {};
   const openDestination = useOpenDestination();

@@ -1,13 +1,17 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatQuantity } from '@brimful/rules';
 import { Text } from '../../components/index.js';
+import { spacing } from '../../theme/tokens.js';
 
-/** Shows `describeLine(line)` for the first `maxCount` of `lines`, and counts the rest. */
-export function LinePreview({ lines, describeLine, maxCount = 3 }) {
+const PREVIEW_LINE_COUNT = 3;
+
+/** Shows `describeLine(line)` for the first few `lines`, and counts the rest. */
+export function LinePreview({ lines, describeLine }) {
   // "and 1 more" would take the same room as the line that it hides.
-  const shownCount = lines.length > maxCount + 1 ? maxCount : lines.length;
+  const shownCount =
+    lines.length > PREVIEW_LINE_COUNT + 1 ? PREVIEW_LINE_COUNT : lines.length;
   return (
-    <View>
+    <View style={styles.lines}>
       {lines.slice(0, shownCount).map((line, index) => (
         <Text key={index} variant="detail">
           {describeLine(line)}
@@ -21,3 +25,7 @@ export function LinePreview({ lines, describeLine, maxCount = 3 }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  lines: { gap: spacing.xs },
+});

@@ -10,3 +10,8 @@ export function selectToolsDueForTest(rows, user, today) {
     )
     .sort((first, second) => compareTimes(first.dueDate, second.dueDate));
 }
+
+/** Locations are imported first, so a company without any has no stock. */
+export function selectHasLocations(rows) {
+  return rows.select({ table: 'locations' }).length > 0;
+}

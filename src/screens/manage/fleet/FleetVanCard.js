@@ -16,7 +16,7 @@ import { formatClockTime } from '../../../utils/formatTime.js';
 import { LinePreview } from '../LinePreview.js';
 
 function describeShortage({ item, present, fullQty }) {
-  return `${item.name}: ${formatQuantity(present)} of ${formatQuantity(fullQty)}`;
+  return `${item.name}: found ${formatQuantity(present)} of ${formatQuantity(fullQty)}`;
 }
 
 function toCountPair(label, itemCount) {
@@ -74,8 +74,8 @@ export const FleetVanCard = memo(function FleetVanCard({ van }) {
       />
       <LabelledValues
         pairs={[
-          check && toCountPair('Short at check', check.shortCount),
           toCountPair('Below full now', belowFullCount),
+          check && toCountPair('Short at check', check.shortCount),
         ]}
       />
       {hasShortages && <Shortages check={check} />}

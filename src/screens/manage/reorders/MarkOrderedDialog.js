@@ -1,14 +1,10 @@
-import { describeItemQuantity } from '@brimful/rules';
-import { Dialog, Text, showToast } from '../../../components/index.js';
+import { Dialog, ListRow, showToast } from '../../../components/index.js';
 import { useSave } from '../../../store/index.js';
 import { formatCount } from '../../../utils/formatText.js';
-import { LinePreview } from '../LinePreview.js';
+import { RowQuantity } from '../RowQuantity.js';
 
-const PREVIEW_LINE_COUNT = 5;
-
-function describeLine({ item, quantity, van }) {
-  return `${describeItemQuantity(item, quantity)} for ${van.reg}`;
-}
+// A dialog's body is not virtualised.
+const MAX_SHOWN_LINE_COUNT = 50;
 
 function toChange({ entry, quantity }) {
   return {
@@ -20,6 +16,7 @@ function toChange({ entry, quantity }) {
 export function MarkOrderedDialog({ lines, onSaved, onClose }) {
   const { saveAll, isSaving, problem } = useSave();
   const lineCountText = formatCount(lines.length, 'line');
+  const hiddenLineCount = lines.length - MAX_SHOWN_LINE_COUNT;
 
   async function handleConfirm() {
     const { isSaved } = await saveAll(lines.map(toChange));
@@ -32,7 +29,9 @@ export function MarkOrderedDialog({ lines, onSaved, onClose }) {
 
   return (
     <Dialog
+      flush
       title={`Mark ${lineCountText} as ordered?`}
+      message="Each moves to On order until it is loaded. This can’t be undone."
       error={problem && `Nothing was marked. ${problem.detail}`}
       confirm={{
         label: 'Mark ordered',
@@ -41,14 +40,19 @@ export function MarkOrderedDialog({ lines, onSaved, onClose }) {
       }}
       onClose={onClose}
     >
-      <LinePreview
-        lines={lines}
-        describeLine={describeLine}
-        maxCount={PREVIEW_LINE_COUNT}
-      />
-      <Text>
-        Each stays under On order until it is loaded. This can’t be undone.
-      </Text>
+      {lines
+        .slice(0, MAX_SHOWN_LINE_COUNT)
+        .map(({ entry, item, van, quantity }) => (
+          <ListRow
+            key={entry.id}
+            title={item.name}
+            subtitle={van.reg}
+            trailing={<RowQuantity quantity={quantity} unit={item.unit} />}
+          />
+        ))}
+      {hiddenLineCount > 0 && (
+        <ListRow title={`and ${formatCount(hiddenLineCount, 'more line')}`} />
+      )}
     </Dialog>
   );
 }

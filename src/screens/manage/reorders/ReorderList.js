@@ -1,10 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  FilterChips,
-  List,
-  SegmentedSwitch,
-} from '../../../components/index.js';
+import { List } from '../../../components/index.js';
 import { usePreference, useRows } from '../../../store/index.js';
 import {
   selectLinesOnOrder,
@@ -12,15 +7,11 @@ import {
   selectReorderGroups,
 } from '../../../store/selectors/reorders.js';
 import { ReorderIcon, SuccessIcon } from '../../../theme/icons.js';
-import { spacing } from '../../../theme/tokens.js';
+import { ListActions, StatusSwitch } from './ReorderControls.js';
 import { ReorderFooter } from './ReorderFooter.js';
 import { GroupHeader, LineOnOrder, LineToOrder } from './ReorderRows.js';
 import { useLineSelection } from './useLineSelection.js';
 
-const GROUPING_OPTIONS = [
-  { value: 'van', label: 'By van' },
-  { value: 'item', label: 'By item' },
-];
 const EMPTY_STATES = {
   open: {
     icon: SuccessIcon,
@@ -61,10 +52,15 @@ export function ReorderList() {
     grouping,
   );
   const listRows = useMemo(() => toListRows(groups), [groups]);
-  const statusOptions = [
-    { value: 'open', label: 'To order', count: linesToOrder.length },
-    { value: 'ordered', label: 'On order', count: linesOnOrder.length },
-  ];
+  const hasSelection = linesToOrder.some(isLineSelected);
+  const selectionAction = {
+    label: hasSelection ? 'Untick all' : 'Tick all',
+    onPress: () => setLinesSelected(linesToOrder, !hasSelection),
+  };
+
+  function isLineSelected({ entry }) {
+    return selectedQuantities.has(entry.id);
+  }
 
   function renderRow({ item: { id, group, line, isLast } }) {
     if (group) {
@@ -72,9 +68,7 @@ export function ReorderList() {
         <GroupHeader
           group={group}
           grouping={grouping}
-          isSelected={group.lines.every(({ entry }) =>
-            selectedQuantities.has(entry.id),
-          )}
+          isSelected={group.lines.every(isLineSelected)}
           onSelect={isOpen ? setLinesSelected : undefined}
         />
       );
@@ -99,22 +93,21 @@ export function ReorderList() {
         ItemSeparatorComponent={null}
         empty={EMPTY_STATES[status]}
         header={
-          <View style={styles.controls}>
-            <FilterChips
-              label="Show"
-              options={statusOptions}
+          <>
+            <StatusSwitch
+              toOrderCount={linesToOrder.length}
+              onOrderCount={linesOnOrder.length}
               value={status}
               onChange={setStatus}
             />
             {groups.length > 0 && (
-              <SegmentedSwitch
-                label="Group"
-                options={GROUPING_OPTIONS}
-                value={grouping}
-                onChange={setGrouping}
+              <ListActions
+                selectionAction={isOpen && selectionAction}
+                grouping={grouping}
+                onGroupingChange={setGrouping}
               />
             )}
-          </View>
+          </>
         }
       />
       {isOpen && (
@@ -128,7 +121,3 @@ export function ReorderList() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: spacing.xs },
-});

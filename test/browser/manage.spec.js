@@ -1,0 +1,102 @@
+import {
+  getButton,
+  getTab,
+  openTab,
+  requestPull,
+  tapButton,
+  waitForEmptyQueue,
+} from '../support/browser/actions.js';
+import { expect, test } from '../support/browser/fixtures.js';
+import {
+  getReorderLine,
+  markSelectionOrdered,
+  openManageSection,
+} from '../support/browser/manageActions.js';
+import { recordPartUse } from '../support/browser/vanActions.js';
+
+test('Acceptance check 4: Automatic reorder', async ({
+  openPhone,
+  sampleLogins,
+}) => {
+  const itemName = '15mm Isolating Valve'; // 4 of 6, with no open reorder.
+  const engineerPage = await openPhone(sampleLogins.engineer);
+  await recordPartUse(engineerPage, { itemName, jobRef: 'J-1042' });
+  await waitForEmptyQueue(engineerPage);
+
+  const managerPage = await openPhone(sampleLogins.manager);
+  await tapButton(managerPage, 'Manage');
+  await expect(getReorderLine(managerPage, itemName)).toContainText('Needed 3');
+});
+
+test('a use after the list is shared is not marked as ordered', async ({
+  openPhone,
+  firm,
+  backend,
+}) => {
+  const partUse = { itemName: firm.item.name, jobRef: 'J-1042' };
+  const engineerPage = await openPhone(firm.engineer);
+  await recordPartUse(engineerPage, { ...partUse, quantity: 3 });
+  await waitForEmptyQueue(engineerPage);
+
+  const managerPage = await openPhone(firm.manager);
+  await tapButton(managerPage, 'Reorder list');
+  await tapButton(managerPage, 'Share');
+  const shareSheet = managerPage.getByRole('dialog');
+  await expect(shareSheet).toContainText('3 × 15mm Elbow (ELB-15)');
+  await tapButton(shareSheet, 'Share');
+
+  await recordPartUse(engineerPage, partUse);
+  await waitForEmptyQueue(engineerPage);
+  await requestPull(managerPage);
+  const line = getReorderLine(managerPage, firm.item.name);
+  await expect(line).toContainText('Needed 4');
+  await markSelectionOrdered(managerPage);
+  await waitForEmptyQueue(managerPage);
+
+  await expect(line).toContainText('On order 3 · To order 1');
+  const { rows } = await backend.pool.query(
+    "SELECT qty_ordered FROM reorders WHERE status = 'ordered'",
+  );
+  expect(rows).toEqual([{ qty_ordered: 3 }]);
+});
+
+test('a van that a manager sets up reaches its new driver', async ({
+  openPhone,
+  firm,
+}) => {
+  const managerPage = await openPhone(firm.manager);
+  await openManageSection(managerPage, 'Fleet');
+  await tapButton(managerPage, `Set up: ${firm.otherVan.reg}`);
+  await tapButton(managerPage, 'Add item');
+  await managerPage.getByText(firm.otherItem.name).click();
+  await managerPage.getByRole('textbox', { name: 'Full level' }).fill('4');
+  await tapButton(managerPage, 'Save');
+  await openTab(managerPage, 'Drivers and loading');
+  await tapButton(managerPage, 'Add a driver');
+  await managerPage
+    .getByRole('radio', { name: firm.engineer.displayName })
+    .click();
+  await getButton(
+    managerPage,
+    `Remove driver: ${firm.engineer.displayName}`,
+  ).waitFor();
+  await waitForEmptyQueue(managerPage);
+
+  const engineerPage = await openPhone(firm.engineer);
+  await tapButton(engineerPage, 'Check van');
+  await expect(
+    engineerPage.getByRole('checkbox', { name: firm.otherItem.name }),
+  ).toBeVisible();
+});
+
+test('a Home tile opens its section every time', async ({
+  openPhone,
+  firm,
+}) => {
+  const page = await openPhone(firm.engineer);
+  await tapButton(page, 'Use a part');
+  await openTab(page, 'History');
+  await openTab(page, 'Home');
+  await tapButton(page, 'Use a part');
+  await expect(getTab(page, 'Box')).toHaveAttribute('aria-selected', 'true');
+});
