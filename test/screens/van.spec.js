@@ -11,6 +11,7 @@ import {
 import {
   getJobRefInput,
   getQuantityInput,
+  loadItem,
   openVanSection,
   pickPart,
   searchBox,
@@ -43,6 +44,11 @@ test('the van in the demo', async ({ openPhone }) => {
   await captureScreen(page, 'van/load-parts-used');
   await openTab(page, 'History');
   await captureScreen(page, 'van/history');
+  await openTab(page, 'Home');
+  await tapButton(page, 'Fleet');
+  await tapButton(page, 'Open van: FD72 WRN');
+  await page.getByRole('searchbox', { name: 'Search the box' }).fill('valve');
+  await captureScreen(page, 'van/detail');
 });
 
 test.describe('in an imported firm', () => {
@@ -77,6 +83,12 @@ test.describe('in an imported firm', () => {
     await captureScreen(page, 'van/check-shortages');
     await tapButton(page, 'Correct box to match');
     await captureScreen(page, 'van/check-match');
+    await tapButton(page, 'Correct box');
+    await captureScreen(page, 'van/check-matched');
+    await loadItem(page, { itemName: VALVE, quantity: 1 });
+    await openTab(page, 'Check');
+    await tapButton(page, 'Check again');
+    await captureScreen(page, 'van/check-again');
   });
 
   test('long names and errors, with no signal', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { pressControl, renderDemo } from '../../support/renderDemo.js';
 
 // The demo engineer's box holds 4 of these, and its full level is 6.
@@ -16,6 +16,7 @@ async function enterText(label, text) {
 }
 
 async function showValveInBox() {
+  await renderAsEngineer();
   await pressButtons('Use a part');
   await enterText('Search the box', 'ISO-15');
 }
@@ -28,9 +29,19 @@ async function findFirstQuantityInput() {
   return (await screen.findAllByLabelText(/^Quantity of /))[0];
 }
 
-beforeEach(() => renderDemo({ role: 'engineer' }));
+/** The first page of History arrives asynchronously. */
+async function openHistory() {
+  const tab = await screen.findByRole('tab', { name: 'History' });
+  await act(async () => fireEvent.press(tab));
+}
+
+function renderAsEngineer() {
+  return renderDemo({ role: 'engineer' });
+}
 
 describe('from Home', () => {
+  beforeEach(renderAsEngineer);
+
   test('an all-present check takes three taps', async () => {
     await pressButtons('Check van', 'Tick the rest', 'Submit check');
     expect(await screen.findByText('Nothing short')).toBeVisible();
@@ -51,6 +62,7 @@ describe('from Home', () => {
 
 describe('Check', () => {
   beforeEach(async () => {
+    await renderAsEngineer();
     await pressButtons('Check van');
     fireEvent.changeText(await findFirstQuantityInput(), '0');
   });
@@ -64,7 +76,7 @@ describe('Check', () => {
     await pressButtons('Tick the rest', 'Submit check');
     await screen.findByText(/^0 of \d+ present$/);
     await pressButtons('Correct box to match', 'Correct box');
-    await pressControl('tab', 'History');
+    await openHistory();
     expect(await screen.findByText(/to 0 by a check$/)).toBeVisible();
   });
 
@@ -114,7 +126,7 @@ describe('Box', () => {
     await findValveQuantity('3 of 6');
     await pressButtons('Change van', OTHER_VAN);
     await screen.findByText('FG21 KXT (today)');
-    await pressControl('tab', 'History');
+    await openHistory();
     expect(await screen.findByText('Received 1 from FD72 WRN')).toBeVisible();
   });
 
@@ -133,17 +145,19 @@ describe('Box', () => {
 });
 
 test('Load records parts used on a van set up for it', async () => {
+  await renderAsEngineer();
   await pressButtons('Load van');
   await pressControl('radio', 'Parts used');
   await enterText('Job reference', 'J-1042');
   await pressButtons('Add part', /^1\/2" Fibre Washer/, 'Save');
-  await pressControl('tab', 'History');
+  await openHistory();
   expect(await screen.findByText('Used 1 on job J-1042')).toBeVisible();
 });
 
-test('a correction leaves the original entry on show', async () => {
-  await pressControl('tab', 'Van');
-  await pressControl('tab', 'History');
+test('a manager’s correction leaves the engineer’s entry on show', async () => {
+  await renderDemo({ role: 'manager' });
+  await pressButtons('Fleet', 'Open van: FD72 WRN');
+  await openHistory();
   await pressButtons(new RegExp(`^Correct: ${VALVE}, Used 2`));
   await enterText('Quantity', '1');
   await enterText('Job reference', 'J-2000');
