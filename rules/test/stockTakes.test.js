@@ -111,7 +111,7 @@ test('a settled conflict is dated at the count, not at the review', async () => 
   const line = await firm.saveCount(take, 8);
   await firm.loadFromShop(5);
   await firm.saveCount(take, 18, {
-    replaces: line.id,
+    replaces: line.counts.map(count => count.id),
     sameTimeAs: line.counts[1].id,
   });
   await firm.completeTake(take);

@@ -67,9 +67,10 @@ function requireReadyToComplete(lines, uncountedItemIds, confirmedItemIds) {
 
 /** A real count outranks the zero that an overlapping take gave the item. */
 function undoZeroes(rows, take, overlappingLines) {
-  for (const line of overlappingLines.filter(
-    ({ outcome }) => outcome === 'zeroed',
-  )) {
+  const zeroedLines = overlappingLines.filter(
+    line => line.outcome === 'zeroed' && !needsRecount(rows, take, line),
+  );
+  for (const line of zeroedLines) {
     changeLevel(rows, {
       locationId: take.locationId,
       itemId: line.itemId,
@@ -120,6 +121,13 @@ function createZeroLine(take, itemId) {
     countedAt: take.completedAt,
     counts: [],
   };
+}
+
+function getZeroOutcome(rows, take, zeroLine, overlappingLines) {
+  if (overlappingLines.some(line => line.counts.length > 0)) {
+    return 'counted_elsewhere';
+  }
+  return needsRecount(rows, take, zeroLine) ? 'desk_stands' : 'zeroed';
 }
 
 export const completeStockTake = {
@@ -187,14 +195,13 @@ export const completeStockTake = {
       );
     }
     for (const itemId of uncountedItemIds) {
-      const isCountedElsewhere = listOverlappingLines(itemId).some(
-        line => line.counts.length > 0,
-      );
+      const line = createZeroLine(take, itemId);
+      const overlappingLines = listOverlappingLines(itemId);
       settleLine(
         rows,
         take,
-        createZeroLine(take, itemId),
-        isCountedElsewhere ? 'counted_elsewhere' : 'zeroed',
+        line,
+        getZeroOutcome(rows, take, line, overlappingLines),
       );
     }
     rows.put('stockTakes', take);

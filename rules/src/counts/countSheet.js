@@ -1,4 +1,5 @@
 import { subtractQuantities } from '../quantities.js';
+import { hasLaterDeskFigure } from '../stock/ledger.js';
 
 export function queryCountLines(stockTakeIdOrIds) {
   return { table: 'countLines', where: { stockTakeId: stockTakeIdOrIds } };
@@ -41,9 +42,9 @@ export function hasCountConflict(line) {
 
 /** Whether a desk figure changed the level after the line was counted. */
 export function needsRecount(rows, take, line) {
-  const level = rows.get('stockLevels', {
+  return hasLaterDeskFigure(rows, {
     locationId: take.locationId,
     itemId: line.itemId,
+    at: line.countedAt,
   });
-  return Boolean(level?.importedAt) && level.importedAt > line.countedAt;
 }

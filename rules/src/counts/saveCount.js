@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import { describeItemQuantity } from '../commands/descriptions.js';
-import { idSchema, itemIdSchema, timeSchema } from '../commands/fields.js';
+import {
+  idSchema,
+  itemIdSchema,
+  stopAtFirstInvalidElement,
+  timeSchema,
+} from '../commands/fields.js';
 import { refuseAlreadySaved, requireRow } from '../commands/guards.js';
-import { deriveId } from '../commands/ids.js';
 import { quantitySchema, requireQuantityFitsUnit } from '../quantities.js';
 import { AREA_ROLES } from '../roles.js';
 import { queryByIds } from '../rows/queries.js';
@@ -16,16 +20,15 @@ import {
 } from './stockTakes.js';
 
 /**
- * A new count replaces the figure that its author saw. With none named, it
- * replaces only their own earlier figure.
+ * A new count replaces the counts that its author saw, which with null is none.
+ * If `replaces` is omitted, it replaces their own earlier counts.
  */
-function listSurvivingCounts(line, { replaces }, user) {
-  if (!line || replaces === line.id) {
-    return [];
+function listSurvivingCounts(counts, { replaces }, user) {
+  if (replaces === undefined) {
+    return counts.filter(count => count.countedBy !== user.id);
   }
-  return line.counts.filter(count =>
-    replaces ? count.id !== replaces : count.countedBy !== user.id,
-  );
+  const replacedIds = new Set([replaces].flat());
+  return counts.filter(count => !replacedIds.has(count.id));
 }
 
 /** A figure can be saved later than it was entered, but never dated after `at`. */
@@ -39,11 +42,6 @@ function buildLine(rows, take, itemId, counts) {
   const latest = counts[counts.length - 1];
   return {
     ...latest,
-    // A conflict has its own id, so `replaces` proves that all of it was seen.
-    id:
-      counts.length === 1
-        ? latest.id
-        : deriveId(...counts.map(count => count.id)),
     stockTakeId: take.id,
     itemId,
     expected: getQuantityAt(rows, {
@@ -69,9 +67,15 @@ export const saveCount = {
     countedAt: timeSchema
       .nullish()
       .describe('When the figure was entered, if before the change was made.'),
-    replaces: idSchema
+    replaces: z
+      .union(
+        [idSchema, stopAtFirstInvalidElement(z.array(idSchema))],
+        'Give the id of each count to replace.',
+      )
       .nullish()
-      .describe('The id of the line, or of the count, that the user saw.'),
+      .describe(
+        'The id or ids of the counts that the user saw. Null for none.',
+      ),
     sameTimeAs: idSchema
       .nullish()
       .describe(
@@ -116,7 +120,7 @@ export const saveCount = {
       refuseAlreadySaved();
     }
 
-    const counts = listSurvivingCounts(previousLine, args, user);
+    const counts = listSurvivingCounts(previousCounts, args, user);
     if (counted !== null) {
       requireQuantityFitsUnit('counted', counted, item);
       const countedAt =

@@ -80,9 +80,9 @@ export const TABLES = {
       itemId: 'uuid',
       sequence: 'integer', // Arrival order within one level, from 1.
       delta: 'quantity',
-      setTo: 'quantity?', // The absolute figure of a count or a desk import.
-      // use, load, return, give, correction, count, zeroed, zeroed_undone,
-      // balance, import or import_balance.
+      setTo: 'quantity?', // The figure of a count, a tick or a desk import.
+      // use, load, return, give, correction, count, ticked, zeroed,
+      // zeroed_undone, balance, import or import_balance.
       reason: 'text',
       userId: 'uuid?',
       at: 'time',
@@ -196,7 +196,7 @@ export const TABLES = {
     roles: AREA_ROLES.counts,
     retention: { field: 'settledAt', days: 30 },
     fields: {
-      id: 'uuid', // Changes with each count; a recount sends it as `replaces`.
+      id: 'uuid', // The id of its latest count.
       stockTakeId: 'uuid',
       itemId: 'uuid',
       counted: 'quantity',

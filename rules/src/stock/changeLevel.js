@@ -65,8 +65,9 @@ function listBalancingMovements(steps, cause) {
  * any balancing movements, then applies the reorder rule.
  *
  * The entry has either `delta` (stock moved) or `setTo` (a count or a desk
- * figure). To amend an earlier entry, pass its `at` and `sourceId`, and the id
- * of the amendment as `causeId`.
+ * figure). With the reason 'ticked' it has both, and `setTo` is a lower bound.
+ * To amend an earlier entry, pass its `at` and `sourceId`, and the id of the
+ * amendment as `causeId`.
  *
  * @returns the entry's movement.
  */

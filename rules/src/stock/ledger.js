@@ -20,10 +20,21 @@ export function getLevelQuantity(rows, locationId, itemId) {
   return rows.get('stockLevels', { locationId, itemId })?.quantity ?? 0;
 }
 
+/**
+ * Whether a desk figure changed the level after `at`. No count dated `at` may
+ * then be applied or undone: a figure stored as a delta would be added to it.
+ */
+export function hasLaterDeskFigure(rows, { locationId, itemId, at }) {
+  const level = rows.get('stockLevels', { locationId, itemId });
+  return Boolean(level?.importedAt) && level.importedAt > at;
+}
+
 function addMovementToStep(step, movement) {
   step.recordedDelta = addQuantities(step.recordedDelta, movement.delta);
   if (movement.reason === 'zeroed_undone') {
     step.setTo = null;
+  } else if (movement.reason === 'ticked') {
+    step.lowerBound = movement.setTo;
   } else if (movement.setTo !== null) {
     step.setTo = movement.setTo;
   } else if (!BALANCING_REASONS.includes(movement.reason)) {
@@ -46,6 +57,7 @@ export function groupIntoSteps(movements) {
         at,
         reason,
         setTo: null,
+        lowerBound: null,
         physicalDelta: 0,
         recordedDelta: 0,
       });
@@ -61,7 +73,8 @@ export function replaySteps(openingQuantity, steps) {
   return steps.map(step => {
     const before = quantity;
     quantity =
-      step.setTo ?? Math.max(0, addQuantities(before, step.physicalDelta));
+      step.setTo ??
+      Math.max(step.lowerBound ?? 0, addQuantities(before, step.physicalDelta));
     return { ...step, before, after: quantity };
   });
 }
@@ -110,18 +123,24 @@ export function listStepsSince(rows, { locationId, itemId, at }) {
 
 /**
  * Returns how much could have been taken out at `at` without leaving a later
- * entry short. A later count ends the search, as it saw what was really there.
+ * entry short. A later count or tick saw what was really there, so it limits
+ * how far the levels after it would fall.
  */
 export function getAvailableQuantity(rows, { locationId, itemId, at }) {
   let available = getQuantityAt(rows, { locationId, itemId, at });
   const laterSteps = listStepsSince(rows, { locationId, itemId, at }).filter(
     step => step.at > at,
   );
+  let maxDecrease = Infinity;
   for (const step of laterSteps) {
-    if (step.setTo !== null) {
-      break;
+    const observedQuantity = step.setTo ?? step.lowerBound;
+    if (observedQuantity !== null) {
+      const surplus = subtractQuantities(step.after, observedQuantity);
+      maxDecrease = Math.min(maxDecrease, surplus);
     }
-    available = Math.min(available, step.after);
+    if (step.after < maxDecrease) {
+      available = Math.min(available, step.after);
+    }
   }
   return available;
 }

@@ -77,7 +77,7 @@ export const markReorderOrdered = {
       locationId: vanId,
       itemId,
       at,
-    }).filter(step => step.at > at);
+    });
     replayDeliveries(rows, { vanId, itemId, since: at, steps });
 
     // More may have been used than the screen showed: the rest stays listed.

@@ -3,10 +3,11 @@ import { refuseConflict } from '../commands/Refusal.js';
 import { idSchema } from '../commands/fields.js';
 import { refuseMissingRow } from '../commands/guards.js';
 import { deriveId } from '../commands/ids.js';
+import { subtractQuantities } from '../quantities.js';
 import { AREA_ROLES } from '../roles.js';
 import { queryByIds } from '../rows/queries.js';
 import { changeLevel, listLevelQueries } from '../stock/changeLevel.js';
-import { getQuantityAt } from '../stock/ledger.js';
+import { getQuantityAt, hasLaterDeskFigure } from '../stock/ledger.js';
 import { createVanEvent, getVanItemOrderingKey } from './vanEvents.js';
 
 function findCheck(rows, id) {
@@ -17,24 +18,29 @@ function listCountedLines(check) {
   return check.lines.filter(line => !line.assumed);
 }
 
-/**
- * Returns the lines that set a level, with `inBox` as it was at the check. A
- * ticked line is a lower bound, so it can only raise the box.
- */
+/** Returns the lines that set a level, with `inBox` as it was at the check. */
 function listLevelSettingLines(rows, check) {
   const { vanId: locationId, at } = check;
   return listCountedLines(check)
+    .filter(
+      ({ itemId }) => !hasLaterDeskFigure(rows, { locationId, itemId, at }),
+    )
     .map(line => ({
       ...line,
       inBox: getQuantityAt(rows, { locationId, itemId: line.itemId, at }),
-    }))
-    .filter(line => !line.ticked || line.inBox < line.present);
+    }));
+}
+
+/** A ticked line is a lower bound, so it can only raise the box. */
+function getLineDelta({ present, inBox, ticked }) {
+  const difference = subtractQuantities(present, inBox);
+  return ticked ? Math.max(0, difference) : difference;
 }
 
 /** Returns the counted lines that differ from the box at the check, with `inBox`. */
 export function listCheckDifferences(rows, check) {
   return listLevelSettingLines(rows, check).filter(
-    line => line.present !== line.inBox,
+    line => getLineDelta(line) !== 0,
   );
 }
 
@@ -89,13 +95,14 @@ export const matchBoxToCheck = {
         }),
       );
     }
-    for (const { itemId, present } of listLevelSettingLines(rows, check)) {
+    for (const line of listLevelSettingLines(rows, check)) {
       changeLevel(rows, {
         ...attribution,
         locationId: vanId,
-        itemId,
-        setTo: present,
-        reason: 'count',
+        itemId: line.itemId,
+        delta: getLineDelta(line),
+        setTo: line.present,
+        reason: line.ticked ? 'ticked' : 'count',
         sourceId: id,
       });
     }

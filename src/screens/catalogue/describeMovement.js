@@ -1,6 +1,6 @@
 import { formatQuantity, getCorrectedValues } from '@brimful/rules';
 
-const COUNT_REASONS = ['count', 'zeroed', 'zeroed_undone'];
+const COUNT_REASONS = ['count', 'ticked', 'zeroed', 'zeroed_undone'];
 
 function describeUse({ event }) {
   return {
@@ -57,6 +57,10 @@ const DESCRIBERS_BY_REASON = {
     note: 'Puts right the quantity that was first entered.',
   }),
   count: ({ setTo }) => ({ title: `Counted as ${formatQuantity(setTo)}` }),
+  ticked: ({ setTo }) => ({
+    title: 'Ticked in a van check',
+    note: `At least ${formatQuantity(setTo)} on the van.`,
+  }),
   zeroed: () => ({
     title: 'Set to 0',
     note: 'Left uncounted in a stock take.',

@@ -35,7 +35,7 @@ export function ConflictChoices({ line }) {
           stockTakeId,
           itemId,
           counted,
-          replaces: line.id,
+          replaces: line.counts.map(({ id }) => id),
           sameTimeAs: count.id,
         });
       },
