@@ -26,7 +26,7 @@ export { useRefresh, useSyncStatus } from './useSyncStatus.js';
 export { useGetNow, useToday } from './useToday.js';
 export { SessionProvider, useSession } from './session/SessionProvider.js';
 export { createSessionStore } from './session/createSessionStore.js';
-export { isUnsavedEdit } from './counts/CountEditor.js';
+export { isAwaitingChoice } from './counts/countEdits.js';
 export {
   useCountDraftSaver,
   useCountEdit,

@@ -12,12 +12,12 @@ import {
 import { captureScreen } from '../support/browser/captureScreen.js';
 import {
   enterCount,
-  getCountField,
   openStartDialog,
   openTake,
   startTake,
 } from '../support/browser/countsActions.js';
 import { expect, test } from '../support/browser/fixtures.js';
+import { getQuantityInput } from '../support/browser/vanActions.js';
 import { presentBarcode, setSwitches } from '../support/previewControls.js';
 
 const LONG_ITEM_NAME =
@@ -111,7 +111,7 @@ test('conflicts and recounts, with long names', async ({
   await captureScreen(page, 'counts/sheet-conflict-error');
 
   await tapButton(page, 'Use 800');
-  await getCountField(page, decimalItem.name).fill('15');
+  await getQuantityInput(page, decimalItem.name).fill('15');
   await waitForEmptyQueue(page);
   await manager.saveChange('completeStockTake', {
     id: stockTakeId,

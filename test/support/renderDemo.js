@@ -2,7 +2,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App.js';
-import { createDemo } from '../../dev/demo/createDemo.js';
+import { createDemo as createSampleDemo } from '../../dev/demo/createDemo.js';
 import { ROLE_LABELS } from '../../src/utils/roleLabels.js';
 import { createTestDevice } from './createTestDevice.js';
 import { PHONE_METRICS } from './renderComponent.js';
@@ -11,8 +11,8 @@ export async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
-/** Renders the whole App on stand-ins. `settings` go to createTestDevice. */
-export function renderApp(settings) {
+/** Renders the whole App on stand-ins. `createDemo` replaces the sample firm; other `settings` go to createTestDevice. */
+export function renderApp({ createDemo = createSampleDemo, ...settings } = {}) {
   // React Navigation updates state from timers, which must run inside act().
   jest.useFakeTimers();
   const testDevice = createTestDevice(settings);

@@ -3,7 +3,7 @@ import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StepperRow, Tag, Text, UnsentMark } from '../../components/index.js';
 import {
-  isUnsavedEdit,
+  isAwaitingChoice,
   useCountEdit,
   useCountEditor,
   useCurrentUser,
@@ -46,7 +46,7 @@ function LineStatus({ line }) {
 }
 
 function LineQuestion({ editor, item, edit, line, isRecountNeeded }) {
-  if (isUnsavedEdit(edit) && edit.colleagueCount) {
+  if (isAwaitingChoice(edit)) {
     return <RecountChoices editor={editor} item={item} edit={edit} />;
   }
   if (!line || edit?.isTyped) {
@@ -111,7 +111,9 @@ export const CountRow = memo(function CountRow({
       error={isOpen ? edit?.error : null}
       readOnly={!isOpen}
       highlighted={highlighted}
-      ticked={line?.counts.length === 1 && !isRecountNeeded}
+      ticked={
+        line?.counts.length === 1 && !isRecountNeeded && !isAwaitingChoice(edit)
+      }
       onFocus={() => editor.focusLine(itemId)}
       onChangeText={text => editor.typeText(itemId, text)}
       onStep={quantity => editor.adjustQuantity(itemId, quantity)}

@@ -25,7 +25,7 @@ export function DiscardTakeDialog({ take, onClose }) {
   return (
     <Dialog
       title={`Discard this ${getTakeNoun(take)}?`}
-      message={`${loss} No stock level changes.`}
+      message={`${loss} Stock levels stay as they are.`}
       error={problem?.detail}
       cancelLabel="Keep it"
       confirm={{

@@ -39,7 +39,7 @@ export function RecountChoices({ editor, item, edit }) {
 
   return (
     <LineChoices
-      question={`${displayName} counted ${formatQuantity(counted)}.`}
+      question={`${displayName} counted ${formatQuantity(counted)}. What should be saved?`}
       choices={[
         ...listSaveChoices(),
         {

@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { List, Notice, StepperRowHeader } from '../../components/index.js';
+import { spacing } from '../../theme/tokens.js';
 import { CountRow } from './CountRow.js';
 import { getSheetEmptyState } from './sheetEmptyStates.js';
 
@@ -9,13 +11,20 @@ const INITIAL_ROW_COUNT = 6;
 
 /** `sheet` is from useSheetItems and `focus` from useSheetFocus. A search hides `header`. */
 export function SheetList({ take, sheet, focus, header }) {
-  const { items, pinnedItem } = sheet;
+  const { items, view } = sheet;
+  const { pinnedItem } = view;
   const { pinnedInputRef, restoreSearchFocus } = focus;
   const listRef = useRef(null);
+  const headerHeightRef = useRef(0);
 
   useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [sheet.view]);
+    const offset = view.pinnedItem ? headerHeightRef.current : 0;
+    listRef.current.scrollToOffset({ offset, animated: false });
+  }, [view]);
+
+  function handleHeaderLayout(event) {
+    headerHeightRef.current = event.nativeEvent.layout.height;
+  }
 
   const renderRow = useCallback(
     ({ item }) =>
@@ -46,7 +55,11 @@ export function SheetList({ take, sheet, focus, header }) {
       empty={getSheetEmptyState(take, sheet)}
       header={
         <>
-          {!sheet.isSearching && header}
+          {!sheet.isSearching && (
+            <View style={styles.header} onLayout={handleHeaderLayout}>
+              {header}
+            </View>
+          )}
           {showsUnlistedItems && (
             <Notice
               title="Not on this sheet"
@@ -59,3 +72,7 @@ export function SheetList({ take, sheet, focus, header }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});

@@ -27,6 +27,6 @@ export function getSheetEmptyState(take, { isSearching, filter }) {
     icon: CountIcon,
     title:
       take.kind === 'spot' ? 'Nothing counted yet' : 'No stock is listed here',
-    message: 'Search for any item in the catalogue to count it.',
+    message: 'Search the catalogue for an item, then enter how many you have.',
   };
 }

@@ -70,7 +70,6 @@ export function useSheetItems(take) {
     coveredIds,
     searchText,
     filter,
-    pinnedItem,
     isSearching,
     isSearchingCatalogue,
     view,

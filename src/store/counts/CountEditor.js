@@ -2,37 +2,13 @@ import { parseTypedQuantity } from '@brimful/rules';
 import { createStore } from 'zustand/vanilla';
 import { createMutex } from '../../sync/concurrency.js';
 import { findOwnCount, findShownCount } from '../selectors/counts.js';
-import { getDraftKey, listCountDrafts } from './countDrafts.js';
-
-/**
- * @typedef {object} CountEdit A line's quantity field, while it is focused or
- *   holds unsaved text. A pull never changes it.
- * @property {string} text
- * @property {?string} replaces The id of the count that the user saw.
- * @property {?object} colleagueCount That count, if it is someone else's and
- *   the user has yet to choose Replace or Add.
- * @property {?string} countedAt When `text` was entered; null if it is unchanged.
- * @property {boolean} [isTyped]
- * @property {string} [error] Why the last attempt to save it failed.
- */
-
-function createEdit(count, userId) {
-  return {
-    text: count ? String(count.counted) : '',
-    replaces: count?.id ?? null,
-    colleagueCount: count && count.countedBy !== userId ? count : null,
-    countedAt: null,
-  };
-}
-
-/** Until the user chooses Replace or Add, their figure is saved beside the colleague's. */
-function getReplacedId({ colleagueCount, replaces }) {
-  return colleagueCount ? null : replaces;
-}
-
-export function isUnsavedEdit(edit) {
-  return Boolean(edit?.countedAt);
-}
+import {
+  createEdit,
+  getDraftKey,
+  getReplacedId,
+  isUnsavedEdit,
+  listCountDrafts,
+} from './countEdits.js';
 
 /**
  * Turns input on one take's sheet into saveCount changes. Its state outlives the

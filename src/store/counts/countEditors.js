@@ -1,5 +1,5 @@
 import { CountEditor } from './CountEditor.js';
-import { listCountDrafts } from './countDrafts.js';
+import { listCountDrafts } from './countEdits.js';
 
 const editorsByEngine = new WeakMap();
 

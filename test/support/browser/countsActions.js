@@ -1,12 +1,6 @@
 import { expect } from '@playwright/test';
 import { getButton, openTab, tapButton } from './actions.js';
-
-export function getCountField(page, itemName) {
-  return page.getByRole('textbox', {
-    name: `Quantity of ${itemName}`,
-    exact: true,
-  });
-}
+import { getQuantityInput } from './vanActions.js';
 
 /** Opens the start dialog from any tab, and chooses the location. */
 export async function openStartDialog(page, { locationName, kind = 'full' }) {
@@ -37,7 +31,7 @@ export async function openTake(page, locationName) {
 }
 
 export async function enterCount(page, { itemName, quantity }) {
-  const field = getCountField(page, itemName);
+  const field = getQuantityInput(page, itemName);
   await field.fill(String(quantity));
   await field.press('Enter');
 }
