@@ -36,7 +36,7 @@ export function SearchField({
         value={value}
         onChangeText={onChangeText}
         onSubmitEditing={event => onSubmit?.(event.nativeEvent.text)}
-        blurOnSubmit={!onSubmit}
+        submitBehavior={onSubmit ? 'submit' : 'blurAndSubmit'}
         enterKeyHint="search"
         autoCapitalize="none"
         autoComplete="off"

@@ -38,6 +38,10 @@ test('Counts in the demo', async ({ openPhone }) => {
   await tapButton(page, 'Discard this stock take');
   await captureScreen(page, 'counts/discard');
   await tapButton(page, 'Keep it');
+  await tapButton(page, 'Scan a barcode');
+  await presentBarcode(page, 'CMB-25');
+  await expect(getQuantityInput(page, '25kW Combi Boiler')).toBeFocused();
+  await captureScreen(page, 'counts/sheet-scanned');
   await tapButton(page, 'Review');
   await captureScreen(page, 'counts/review');
   await tapButton(page, 'Complete');
@@ -54,11 +58,18 @@ test('a blind spot count by scanning, offline', async ({ openPhone, firm }) => {
   await tapButton(page, 'Spot count');
   await tapButton(page, 'Start');
   await captureScreen(page, 'counts/start-error');
+  await tapButton(page, /^Location:/);
+  await captureScreen(page, 'counts/start-location');
+  await page.getByRole('radio', { name: /^Yard/ }).click();
   await tapButton(page, 'Cancel');
 
   await setSwitches(page, { hasSignal: false });
   await startTake(page, { locationName: 'Shop', kind: 'spot', blind: true });
   await captureScreen(page, 'counts/spot-empty-offline');
+  await tapButton(page, 'Review');
+  await getButton(page, 'Keep counting').waitFor();
+  await captureScreen(page, 'counts/review-empty');
+  await tapButton(page, 'Keep counting');
   await page.getByRole('radio', { name: 'Scan to count' }).click();
   await presentBarcode(page, firm.item.barcode);
   await captureScreen(page, 'counts/scan-to-count');
@@ -101,6 +112,7 @@ test('conflicts and recounts, with long names', async ({
   const page = await openPhone(firm.stores);
   await openTake(page, 'Shop');
   await enterCount(page, { itemName: LONG_ITEM_NAME, quantity: 800 });
+  await captureScreen(page, 'counts/sheet-replace-or-add');
   await getButton(page, 'Still 1,250').scrollIntoViewIfNeeded();
   await captureScreen(page, 'counts/sheet-recount');
   await tapButton(page, 'Complete');

@@ -25,7 +25,7 @@ import { SheetFilters } from './SheetFilters.js';
 import { SheetList } from './SheetList.js';
 import { SheetSummary } from './SheetSummary.js';
 import { UnsavedCountsNotice } from './UnsavedCountsNotice.js';
-import { showUnsavedCount } from './showUnsavedCount.js';
+import { useSaveWithoutBlur } from './useSaveWithoutBlur.js';
 import { useSheetFocus } from './useSheetFocus.js';
 import { useSheetItems } from './useSheetItems.js';
 
@@ -50,14 +50,7 @@ export function CountSheet({ take }) {
   const isScanMode = mode === 'scan' && scanner.isOffered;
   const closeDialog = () => setDialog(null);
 
-  useEffect(
-    () => () => {
-      editor
-        .saveAllLines()
-        .then(failures => failures.forEach(showUnsavedCount));
-    },
-    [editor],
-  );
+  useSaveWithoutBlur(editor);
 
   function jumpToItem(item, scanSource) {
     sheet.pinItem(item);

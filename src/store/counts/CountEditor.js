@@ -6,6 +6,7 @@ import {
   createEdit,
   getDraftKey,
   getReplacedId,
+  isAwaitingChoice,
   isUnsavedEdit,
   listCountDrafts,
 } from './countEdits.js';
@@ -110,6 +111,13 @@ export class CountEditor {
     if (edit && !isUnsavedEdit(edit)) {
       this.setEdit(itemId, null);
     } else if (edit && !edit.colleagueCount) {
+      await this.saveLine(itemId);
+    }
+  }
+
+  async saveFocusedLine() {
+    const itemId = this.focusedItemId;
+    if (itemId && !isAwaitingChoice(this.getEdit(itemId))) {
       await this.saveLine(itemId);
     }
   }

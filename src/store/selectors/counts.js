@@ -3,6 +3,7 @@ import {
   getLevelQuantity,
   getVariance,
   hasCountConflict,
+  listCoveredItemIds,
   listUncountedItemIds,
   needsRecount,
   queryCountLines,
@@ -83,6 +84,10 @@ export function selectSortedItems(rows, itemIds) {
   return sortByName(Array.from(itemIds, itemId => rows.get('items', itemId)));
 }
 
+function isRecountNeeded(rows, take, line) {
+  return take.status === 'open' && needsRecount(rows, take, line);
+}
+
 /** Returns the item ids that each of the sheet's filters matches. */
 export function selectItemIdsByFilter(rows, take, coveredIds) {
   const lines = rows.select(queryCountLines(take.id));
@@ -92,7 +97,7 @@ export function selectItemIdsByFilter(rows, take, coveredIds) {
   return {
     uncounted: Array.from(coveredIds).filter(id => !countedIds.has(id)),
     conflicts: listItemIds(hasCountConflict),
-    recounts: selectRecountItemIds(rows, take),
+    recounts: listItemIds(line => isRecountNeeded(rows, take, line)),
     variances: listItemIds(hasVariance),
   };
 }
@@ -100,7 +105,7 @@ export function selectItemIdsByFilter(rows, take, coveredIds) {
 export function selectRecountItemIds(rows, take) {
   return rows
     .select(queryCountLines(take.id))
-    .filter(line => take.status === 'open' && needsRecount(rows, take, line))
+    .filter(line => isRecountNeeded(rows, take, line))
     .map(line => line.itemId);
 }
 
@@ -110,8 +115,7 @@ export function selectSheetLine(rows, take, itemId) {
   return {
     line,
     expected: line?.expected ?? getLevelQuantity(rows, take.locationId, itemId),
-    isRecountNeeded:
-      take.status === 'open' && Boolean(line) && needsRecount(rows, take, line),
+    isRecountNeeded: Boolean(line) && isRecountNeeded(rows, take, line),
   };
 }
 
@@ -120,7 +124,7 @@ export function selectReviewSections(rows, take) {
   const { uncounted, conflicts, recounts, variances } = selectItemIdsByFilter(
     rows,
     take,
-    listUncountedItemIds(rows, take),
+    listCoveredItemIds(rows, take),
   );
   const conflictIds = new Set(conflicts);
   const recountIds = new Set(recounts.filter(id => !conflictIds.has(id)));

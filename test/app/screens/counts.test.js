@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { Sandbox } from '../../../dev/demo/Sandbox.js';
 import { createMemoryStorage } from '../../../dev/demo/createMemoryStorage.js';
 import {
@@ -44,10 +45,15 @@ function flushUpdates() {
   return act(() => jest.advanceTimersByTimeAsync(250));
 }
 
-/** Presses the last match, which is the dialog's when one is open. */
-async function pressText(text) {
-  fireEvent.press(screen.getAllByText(text).at(-1));
+/** Presses the last match, which is on the topmost screen. */
+async function pressText(text, scope = screen) {
+  fireEvent.press(scope.getAllByText(text).at(-1));
   await flushUpdates();
+}
+
+function confirmCompletion() {
+  const dialog = screen.getByLabelText('Complete this stock take?');
+  return pressText('Complete', within(dialog));
 }
 
 function getElbowInput() {
@@ -101,7 +107,7 @@ test('Complete includes the count in a field that still has the focus', async ()
   await typeElbowCount('18');
   await pressText('Complete');
   expect(screen.getByText('1 item not counted')).toBeVisible();
-  await pressText('Complete');
+  await confirmCompletion();
   expect(firm.getLevel(firm.shop)).toBe(18);
 });
 
@@ -119,6 +125,24 @@ test('leaving the sheet saves a typed count', async () => {
   await renderSheet();
   await typeElbowCount('18');
   fireEvent.press(screen.getByLabelText('Back'));
+  await flushUpdates();
+  expect(firm.getLine(take).counted).toBe(18);
+});
+
+test('leaving the foreground saves a typed count', async () => {
+  const take = await firm.startTake(firm.shop);
+  const { phone } = await renderSheet();
+  await typeElbowCount('18');
+  act(() => phone.updateSettings({ isForeground: false }));
+  await flushUpdates();
+  expect(firm.getLine(take).counted).toBe(18);
+});
+
+test('hiding the keyboard saves a typed count', async () => {
+  const take = await firm.startTake(firm.shop);
+  await renderSheet();
+  await typeElbowCount('18');
+  act(() => DeviceEventEmitter.emit('keyboardDidHide'));
   await flushUpdates();
   expect(firm.getLine(take).counted).toBe(18);
 });
@@ -182,7 +206,7 @@ test('a recount after a desk figure sets the level', async () => {
   await renderSheet();
   await pressText('Still 18');
   await pressText('Complete');
-  await pressText('Complete');
+  await confirmCompletion();
   expect(firm.getLevel(firm.shop)).toBe(18);
 });
 
