@@ -1,3 +1,5 @@
+import { DAY_MS } from '@brimful/rules';
+import { writeRows } from '../../server/test/support/firm.js';
 import {
   getButton,
   getTab,
@@ -99,4 +101,24 @@ test('a Home tile opens its section every time', async ({
   await openTab(page, 'Home');
   await tapButton(page, 'Use a part');
   await expect(getTab(page, 'Box')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('search finds a job that is too old to be on the phone', async ({
+  openPhone,
+  firm,
+  backend,
+}) => {
+  const oldJob = {
+    jobKey: 'MILL 7',
+    jobRef: 'Mill 7',
+    parts: [{ itemId: firm.decimalItem.id, qty: 2.5 }],
+    lastUsedAt: new Date(Date.now() - 200 * DAY_MS).toISOString(),
+  };
+  await writeRows(backend.pool, firm.company.id, { jobs: [oldJob] });
+  const page = await openPhone(firm.manager);
+  await tapButton(page, 'Parts by job');
+  await page.getByRole('searchbox').fill('mill  7');
+  await expect(getButton(page, /^Mill 7/)).toContainText(
+    '2.5 m of 15mm Copper Pipe',
+  );
 });

@@ -5,6 +5,7 @@ import { formatReorderList } from '../../src/screens/manage/shareableText.js';
 import { selectDrivers, selectFleet } from '../../src/store/selectors/fleet.js';
 import { selectToolsDueForTest } from '../../src/store/selectors/home.js';
 import {
+  selectCountBars,
   selectReorderAgeBars,
   selectVanUseBars,
 } from '../../src/store/selectors/homeCharts.js';
@@ -173,4 +174,15 @@ test('a due test shows to the holder and managers only', () => {
     user => selectToolsDueForTest(firm.rows, user, MONDAY).length,
   );
   assert.deepEqual(dueCounts, [1, 0, 1]);
+});
+
+test('a line set to 0 at completion is not charted as counted', async () => {
+  const firm = new TestFirm();
+  const uncountedItem = firm.addItem('22mm Tee');
+  firm.importLevel(firm.shop, 5, { item: uncountedItem });
+  const take = await firm.startTake(firm.shop);
+  await firm.saveCount(take, 3);
+  await firm.completeTake(take, [uncountedItem]);
+  const bars = selectCountBars(firm.rows, WEDNESDAY, 'Europe/London');
+  assert.deepEqual(listNonZeroBars(bars), [{ label: 'Mon', value: 1 }]);
 });

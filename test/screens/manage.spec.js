@@ -44,6 +44,23 @@ async function createEmptyFirm(pool) {
   return manager;
 }
 
+function createVanRows(vanCount) {
+  const locations = Array.from({ length: vanCount }, (_, index) => ({
+    id: randomUUID(),
+    name: `YK${index + 10} ZZT`,
+    kind: 'van',
+    active: true,
+  }));
+  const vans = locations.map(({ id, name }) => ({
+    id,
+    reg: name,
+    locationId: id,
+    loadingEnabled: true,
+    active: true,
+  }));
+  return { locations, vans };
+}
+
 test('Home for each role', async ({ openPhone, sampleLogins }) => {
   const page = await openPhone();
   await tapButton(page, 'Try the demo');
@@ -97,6 +114,7 @@ test('a new firm', async ({ openPhone, backend }) => {
 test('long names with no signal', async ({ openPhone, backend, firm }) => {
   await writeRows(backend.pool, firm.company.id, {
     items: [{ ...firm.item, name: LONG_ITEM_NAME, unit: 'box of 100' }],
+    ...createVanRows(8),
   });
   const page = await openPhone(firm.manager);
   const fullLevelInput = page.getByRole('textbox', { name: 'Full level' });
@@ -116,6 +134,8 @@ test('long names with no signal', async ({ openPhone, backend, firm }) => {
 
   await setSwitches(page, { hasSignal: false });
   await tapButton(page, 'Fleet');
+  await page.getByRole('searchbox').fill('ab12c');
+  await captureScreen(page, 'manage/fleet-search');
   await openFullLevel();
   await fullLevelInput.fill('1.5');
   await captureScreen(page, 'manage/long-full-level-error');
@@ -124,6 +144,10 @@ test('long names with no signal', async ({ openPhone, backend, firm }) => {
   await openFullLevel();
   await saveFullLevel('99999');
   await captureScreen(page, 'manage/long-to-order');
+  await tapButton(page, 'Tick all');
+  await openFullLevel();
+  await saveFullLevel('50000');
+  await captureScreen(page, 'manage/long-changed-since-ticked');
   await chooseOption(page, 'On order');
   await captureScreen(page, 'manage/long-on-order');
 });

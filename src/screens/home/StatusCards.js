@@ -21,6 +21,7 @@ import {
 import { formatClockTime } from '../../utils/formatTime.js';
 import { summarizeSync } from '../more/syncSummary.js';
 import { toManageSection, toTab, useOpenDestination } from './destinations.js';
+import { useDeferredRows } from './useDeferredRows.js';
 
 function LinkedStatusCard({ destination, ...cardProps }) {
   const openDestination = useOpenDestination();
@@ -71,7 +72,7 @@ function describeOpenRequests(requests) {
 }
 
 function OpenRequestsCard() {
-  const requests = useRows(selectOpenRequests);
+  const requests = useDeferredRows(selectOpenRequests);
   const destination = isManager(useCurrentUser())
     ? toManageSection('requests')
     : { name: 'Requests' };
@@ -79,8 +80,8 @@ function OpenRequestsCard() {
     <LinkedStatusCard
       label="Open requests"
       icon={RequestIcon}
-      value={requests.length}
-      detail={describeOpenRequests(requests)}
+      value={requests?.length ?? '–'}
+      detail={requests ? describeOpenRequests(requests) : 'Loading…'}
       destination={destination}
     />
   );

@@ -1,16 +1,17 @@
 import { getDueStatus, isManager } from '@brimful/rules';
 import { Card, ListRow } from '../../components/index.js';
-import { useCurrentUser, useRows, useToday } from '../../store/index.js';
+import { useCurrentUser, useToday } from '../../store/index.js';
 import { selectToolsDueForTest } from '../../store/selectors/home.js';
 import { CalendarIcon } from '../../theme/icons.js';
 import { formatCount } from '../../utils/formatText.js';
 import { formatDate } from '../../utils/formatTime.js';
 import { toManageSection, toTab, useOpenDestination } from './destinations.js';
+import { useDeferredRows } from './useDeferredRows.js';
 
 export function TestsDueCard() {
   const user = useCurrentUser();
   const today = useToday();
-  const tools = useRows(selectToolsDueForTest, user, today);
+  const tools = useDeferredRows(selectToolsDueForTest, user, today) ?? [];
   const openDestination = useOpenDestination();
   if (tools.length === 0) {
     return null;

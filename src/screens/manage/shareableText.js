@@ -1,13 +1,10 @@
-import { describeItemQuantity, sumQuantities } from '@brimful/rules';
+import { describeItemQuantity } from '@brimful/rules';
+import { sumLineQuantities } from '../../store/selectors/reorders.js';
 
 export const SHARE_FAILED_MESSAGE = 'Sharing didn’t work. Try again.';
 
 function describePart(item, quantity) {
   return `${describeItemQuantity(item, quantity)} (${item.sku})`;
-}
-
-export function sumLineQuantities(lines) {
-  return sumQuantities(lines.map(line => line.quantity));
 }
 
 function describeVanGroup({ name, lines }) {

@@ -1,4 +1,8 @@
-import { getOutstandingQuantity, splitQuantityNeeded } from '@brimful/rules';
+import {
+  getOutstandingQuantity,
+  splitQuantityNeeded,
+  sumQuantities,
+} from '@brimful/rules';
 import { compareText } from '../../utils/compareText.js';
 import { groupBy } from '../../utils/groupBy.js';
 
@@ -74,4 +78,8 @@ export function selectReorderGroups(rows, lines, grouping) {
       compareText(inner.getName(first), inner.getName(second)),
     ),
   })).sort((first, second) => compareText(first.name, second.name));
+}
+
+export function sumLineQuantities(lines) {
+  return sumQuantities(lines.map(line => line.quantity));
 }

@@ -3,7 +3,8 @@ import { pressControl, renderDemo } from '../../support/renderDemo.js';
 
 async function openTile(label) {
   const testDevice = await renderDemo();
-  await pressControl('button', label);
+  const tile = await screen.findByRole('button', { name: label });
+  await act(async () => fireEvent.press(tile));
   return testDevice;
 }
 

@@ -1,15 +1,10 @@
 import { useState } from 'react';
 import { MAX_JOB_REF_LENGTH, getJobKey } from '@brimful/rules';
-import {
-  Button,
-  List,
-  SearchField,
-  Text,
-  Toolbar,
-} from '../../../components/index.js';
+import { List, SearchField, Toolbar } from '../../../components/index.js';
 import { useGetNow, useHistoryFeed, useRows } from '../../../store/index.js';
 import { selectExistingJobs } from '../../../store/selectors/manage.js';
 import { JobIcon, SearchIcon } from '../../../theme/icons.js';
+import { OlderEntries } from '../../shared/OlderEntries.js';
 import { JobCard } from './JobCard.js';
 import { JobPartsDialog } from './JobPartsDialog.js';
 
@@ -25,30 +20,13 @@ const NO_MATCH_STATE = {
   title: 'No matching jobs',
   message: 'Check the job reference, or type only part of it.',
 };
+const NO_RECENT_JOBS_STATE = {
+  icon: JobIcon,
+  tone: 'neutral',
+  title: 'No recent jobs found',
+};
 
 const getKey = job => job.jobKey;
-
-function OlderJobs({ feed }) {
-  if (feed.isOffline) {
-    return (
-      <Text variant="detail" muted>
-        Older jobs need signal.
-      </Text>
-    );
-  }
-  if (feed.rows.length === 0) {
-    return null;
-  }
-  return (
-    <Button
-      compact
-      variant="outlined"
-      label="Show older jobs"
-      busy={feed.isLoading}
-      onPress={feed.loadMore}
-    />
-  );
-}
 
 export function JobList() {
   const [searchText, setSearchText] = useState('');
@@ -56,6 +34,8 @@ export function JobList() {
   const feed = useHistoryFeed({ feed: 'jobs', search: getJobKey(searchText) });
   const jobs = useRows(selectExistingJobs, feed.rows, useGetNow());
   const openJob = jobs.find(job => job.jobKey === openJobKey);
+  const isAwaitingFirstRows = feed.isLoading && jobs.length === 0;
+  const emptyState = searchText.trim() ? NO_MATCH_STATE : NO_JOBS_STATE;
 
   function renderJob({ item: job }) {
     return <JobCard job={job} onOpen={setOpenJobKey} />;
@@ -75,11 +55,9 @@ export function JobList() {
         data={jobs}
         keyExtractor={getKey}
         renderItem={renderJob}
-        isLoading={feed.isLoading}
-        error={feed.isOffline ? null : feed.error}
-        onRetry={feed.loadMore}
-        empty={searchText.trim() ? NO_MATCH_STATE : NO_JOBS_STATE}
-        footer={feed.hasMore && <OlderJobs feed={feed} />}
+        isLoading={isAwaitingFirstRows}
+        empty={feed.hasMore ? NO_RECENT_JOBS_STATE : emptyState}
+        footer={!isAwaitingFirstRows && <OlderEntries feed={feed} />}
       />
       {openJob && (
         <JobPartsDialog job={openJob} onClose={() => setOpenJobKey(null)} />

@@ -7,11 +7,11 @@ import {
   UnsentMark,
 } from '../../../components/index.js';
 import { useCompany, useIsUnsent, useRow } from '../../../store/index.js';
+import { sumLineQuantities } from '../../../store/selectors/reorders.js';
 import { formatCount } from '../../../utils/formatText.js';
 import { formatDateTime } from '../../../utils/formatTime.js';
 import { CardSegment } from '../CardSegment.js';
 import { RowQuantity } from '../RowQuantity.js';
-import { sumLineQuantities } from '../shareableText.js';
 
 function describeLine({ van, item, quantity }, grouping) {
   return {
