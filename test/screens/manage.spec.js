@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createCompany } from '../../server/src/companies.js';
 import { writeRows } from '../../server/test/support/firm.js';
-import { getButton, openTab, tapButton } from '../support/browser/actions.js';
+import {
+  getButton,
+  openTab,
+  requestPull,
+  tapButton,
+} from '../support/browser/actions.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { test } from '../support/browser/fixtures.js';
 import {
@@ -144,10 +149,37 @@ test('long names with no signal', async ({ openPhone, backend, firm }) => {
   await openFullLevel();
   await saveFullLevel('99999');
   await captureScreen(page, 'manage/long-to-order');
-  await tapButton(page, 'Tick all');
-  await openFullLevel();
-  await saveFullLevel('50000');
-  await captureScreen(page, 'manage/long-changed-since-ticked');
   await chooseOption(page, 'On order');
   await captureScreen(page, 'manage/long-on-order');
+});
+
+test('a reorder line that changes once ticked', async ({
+  openPhone,
+  backend,
+  firm,
+}) => {
+  const entry = {
+    id: randomUUID(),
+    vanId: firm.van.id,
+    itemId: firm.item.id,
+    status: 'open',
+    createdAt: new Date().toISOString(),
+    qtyOrdered: null,
+    orderedAt: null,
+    orderedBy: null,
+    deliveries: [],
+    settledAt: null,
+  };
+  const writeEntry = qtyNeeded =>
+    writeRows(backend.pool, firm.company.id, {
+      reorders: [{ ...entry, qtyNeeded }],
+    });
+  await writeEntry(3);
+  const page = await openPhone(firm.manager);
+  await tapButton(page, 'Reorder list');
+  await tapButton(page, 'Tick all');
+  await writeEntry(4);
+  await requestPull(page);
+  await page.getByText('Now 4 to order').waitFor();
+  await captureScreen(page, 'manage/reorders-changed');
 });

@@ -88,7 +88,7 @@ export function FleetList() {
   };
   const header = (
     <>
-      <CheckProgress vans={vans} />
+      {searchText === '' && <CheckProgress vans={vans} />}
       <FilterChips
         label="Show"
         options={filterOptions}
