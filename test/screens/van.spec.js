@@ -76,6 +76,7 @@ test.describe('in an imported firm', () => {
     await getQuantityInput(page, VALVE).fill('3');
     await tapButton(page, 'Submit check');
     await captureScreen(page, 'van/check-error');
+    await tapButton(page, 'Show all items');
     await tapButton(page, 'Discard this check');
     await captureScreen(page, 'van/check-discard');
     await tapButton(page, 'Keep going');

@@ -38,6 +38,13 @@ export const CheckRow = memo(function CheckRow({
       ticked={isFull}
       onToggleTick={handleToggleTick}
       onChangeText={handleChangeText}
+      footer={
+        isAnswerStale(answer, { inBox }) && (
+          <Text variant="detail" tone="info">
+            The box has changed since this was checked.
+          </Text>
+        )
+      }
     >
       {inBox !== fullQty && (
         <Text variant="detail" muted>
@@ -49,9 +56,6 @@ export const CheckRow = memo(function CheckRow({
           tone="warning"
           label={`${formatItemQuantity(item, subtractQuantities(fullQty, quantity))} short`}
         />
-      )}
-      {isAnswerStale(answer, { inBox }) && (
-        <Tag tone="info" label="Box has changed since" />
       )}
     </StepperRow>
   );

@@ -10,12 +10,18 @@ import { useCheckDraft } from './useCheckDraft.js';
 
 export function CheckSection({ van }) {
   const rows = useRowReader();
-  const check = useRows(selectVanCheck, van.id, useToday());
+  const today = useToday();
+  const check = useRows(selectVanCheck, van.id, today);
   const draft = useCheckDraft(van.id);
 
   if (!check || draft.isStarted) {
     return (
-      <CheckSheet vanId={van.id} draft={draft} isRepeat={Boolean(check)} />
+      <CheckSheet
+        key={today}
+        vanId={van.id}
+        draft={draft}
+        isRepeat={Boolean(check)}
+      />
     );
   }
   return (

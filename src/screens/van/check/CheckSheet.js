@@ -1,14 +1,22 @@
 import { getVanListTime } from '@brimful/rules';
 import { useCallback, useState } from 'react';
-import { Footer, List, StepperRowHeader } from '../../../components/index.js';
+import {
+  Button,
+  Footer,
+  List,
+  StepperRowHeader,
+} from '../../../components/index.js';
 import { useRows, useSave } from '../../../store/index.js';
 import { selectVanListLines } from '../../../store/selectors/vans.js';
 import { VanCheckIcon } from '../../../theme/icons.js';
-import { useScrollToRow } from '../useScrollToRow.js';
 import { CheckProgressCard } from './CheckProgressCard.js';
 import { CheckRow } from './CheckRow.js';
 import { tickRemainingLines, toCheckLines } from './answers.js';
 
+const NO_IDS = new Set();
+const COLUMN_HEADER = (
+  <StepperRowHeader itemLabel="Tick if all there" quantityLabel="Present" />
+);
 const EMPTY_STATE = {
   icon: VanCheckIcon,
   title: 'No van list yet',
@@ -23,7 +31,9 @@ export function CheckSheet({ vanId, draft, isRepeat }) {
   const listAsOf = useRows(getVanListTime, vanId);
   const { save, createId, isSaving } = useSave();
   const [submitError, setSubmitError] = useState(null);
-  const [listProps, scrollToRow] = useScrollToRow(lines.length);
+  // After a refused submit, the list narrows to the lines that caused it.
+  const [blockingIds, setBlockingIds] = useState(NO_IDS);
+  const blockingLines = lines.filter(line => blockingIds.has(line.id));
   const answeredCount = lines.filter(line => answers[line.id]).length;
 
   const setAnswer = useCallback(
@@ -36,22 +46,22 @@ export function CheckSheet({ vanId, draft, isRepeat }) {
 
   function handleTickRest() {
     setSubmitError(null);
+    setBlockingIds(NO_IDS);
     updateAnswers(current => tickRemainingLines(current, lines));
   }
 
-  function showLineError(line, message) {
+  function showSubmitError(message, itemIds) {
     setSubmitError(message);
-    if (line) {
-      scrollToRow(lines.indexOf(line));
-    }
+    setBlockingIds(new Set(itemIds));
   }
 
   async function handleSubmit() {
     const checkLines = toCheckLines(answers, lines);
-    const unreadableId = checkLines.find(line => line.present === null)?.itemId;
-    if (unreadableId) {
-      const line = lines.find(({ id }) => id === unreadableId);
-      showLineError(line, `Check the quantity of ${line.item.name}.`);
+    const unreadableIds = checkLines
+      .filter(line => line.present === null)
+      .map(line => line.itemId);
+    if (unreadableIds.length > 0) {
+      showSubmitError('Correct the quantities marked in red.', unreadableIds);
       return;
     }
     const { problem } = await save(
@@ -60,10 +70,10 @@ export function CheckSheet({ vanId, draft, isRepeat }) {
       { clearDraft: draft.draftKey },
     );
     if (problem) {
-      showLineError(
-        lines.find(({ id }) => !answers[id]),
-        problem.detail,
-      );
+      const unansweredIds = lines
+        .map(line => line.id)
+        .filter(id => !answers[id]);
+      showSubmitError(problem.detail, unansweredIds);
     }
   }
 
@@ -84,25 +94,39 @@ export function CheckSheet({ vanId, draft, isRepeat }) {
   }
   return (
     <>
-      <List
-        {...listProps}
-        data={lines}
-        renderItem={renderLine}
-        header={
-          <>
-            <CheckProgressCard
-              answeredCount={answeredCount}
-              lineCount={lines.length}
-              isRepeat={isRepeat}
-              onDiscard={draft.clearDraft}
+      {blockingLines.length > 0 ? (
+        <List
+          key="blocking"
+          data={blockingLines}
+          renderItem={renderLine}
+          header={COLUMN_HEADER}
+          footer={
+            <Button
+              compact
+              variant="plain"
+              label="Show all items"
+              onPress={() => setBlockingIds(NO_IDS)}
             />
-            <StepperRowHeader
-              itemLabel="Tick if all there"
-              quantityLabel="Present"
-            />
-          </>
-        }
-      />
+          }
+        />
+      ) : (
+        <List
+          key="all"
+          data={lines}
+          renderItem={renderLine}
+          header={
+            <>
+              <CheckProgressCard
+                answeredCount={answeredCount}
+                lineCount={lines.length}
+                isRepeat={isRepeat}
+                onDiscard={draft.clearDraft}
+              />
+              {COLUMN_HEADER}
+            </>
+          }
+        />
+      )}
       <Footer
         error={submitError ?? draft.error}
         secondary={{

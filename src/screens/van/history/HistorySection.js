@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
-import { Button, List, Notice, Text } from '../../../components/index.js';
+import { List } from '../../../components/index.js';
 import { useHistoryFeed, useToday } from '../../../store/index.js';
 import { HistoryIcon } from '../../../theme/icons.js';
+import { OlderEntries } from '../../shared/OlderEntries.js';
 import { CorrectDialog } from './CorrectDialog.js';
 import { HistoryRow } from './HistoryRow.js';
 
@@ -10,44 +11,6 @@ const EMPTY_STATE = {
   title: 'No history yet',
   message: 'Everything loaded into this van or used from it will show here.',
 };
-
-function renderFooter({
-  rows,
-  hasMore,
-  isLoading,
-  isOffline,
-  error,
-  loadMore,
-}) {
-  if (!hasMore || rows.length === 0) {
-    return null;
-  }
-  if (isOffline) {
-    return (
-      <Text variant="detail" muted>
-        Older entries need signal.
-      </Text>
-    );
-  }
-  if (error) {
-    return (
-      <Notice
-        tone="danger"
-        message={error}
-        action={{ label: 'Try again', onPress: loadMore }}
-      />
-    );
-  }
-  return (
-    <Button
-      compact
-      variant="outlined"
-      label="Show older entries"
-      busy={isLoading}
-      onPress={loadMore}
-    />
-  );
-}
 
 export function HistorySection({ van }) {
   const today = useToday();
@@ -79,7 +42,7 @@ export function HistorySection({ van }) {
         error={feed.rows.length === 0 ? feed.error : null}
         onRetry={feed.loadMore}
         onEndReached={feed.error ? undefined : feed.loadMore}
-        footer={renderFooter(feed)}
+        footer={feed.rows.length > 0 && <OlderEntries feed={feed} />}
       />
       {eventToCorrect && (
         <CorrectDialog

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { showToast } from '../../../components/index.js';
 import { useRowReader, useSave } from '../../../store/index.js';
 import { formatCount } from '../../../utils/formatText.js';
-import { useScrollToRow } from '../useScrollToRow.js';
+import { useScrollToRow } from './useScrollToRow.js';
 
 /**
  * Saves PartLines as van events: all of them or none. Spread `listProps` on the
@@ -51,13 +51,27 @@ export function useSaveParts(partLines) {
     return outcome.isSaved;
   }
 
+  function getFormError() {
+    if (fieldErrors.jobRef) {
+      return null;
+    }
+    if (fieldErrors.qty) {
+      // In a long list, the refused line may be out of view.
+      const item = rows.get('items', refusedItemId);
+      return item && partLines.length > 1
+        ? `Check the quantity of ${item.name}.`
+        : null;
+    }
+    return problem?.detail;
+  }
+
   return {
     saveParts,
     isSaving,
     clearErrors,
     scrollToRow,
     jobRefError: fieldErrors.jobRef,
-    formError: fieldErrors.qty || fieldErrors.jobRef ? null : problem?.detail,
+    formError: getFormError(),
     listProps: { ...scrollProps, refusedItemId, lineError: fieldErrors.qty },
   };
 }
