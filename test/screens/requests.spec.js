@@ -2,6 +2,7 @@ import { writeRows } from '../../server/test/support/firm.js';
 import { tapButton } from '../support/browser/actions.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { test } from '../support/browser/fixtures.js';
+import { openManageSection } from '../support/browser/manageActions.js';
 import {
   fillRequestForm,
   getRequestCard,
@@ -15,6 +16,9 @@ const LONG_ITEM_NAME =
 test('requests as a manager', async ({ openPhone }) => {
   const page = await openPhone();
   await tapButton(page, 'Try the demo');
+  await openManageSection(page, 'Requests');
+  await captureScreen(page, 'requests/approvals');
+  await tapButton(page, 'Back');
   await openRequests(page);
   await captureScreen(page, 'requests/list');
   await getRequestCard(page, '').first().click();

@@ -2,6 +2,7 @@ import { writeRows } from '../../server/test/support/firm.js';
 import { getButton, openTab, tapButton } from '../support/browser/actions.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { test } from '../support/browser/fixtures.js';
+import { openManageSection } from '../support/browser/manageActions.js';
 import {
   bookToolOut,
   getToolCard,
@@ -32,6 +33,9 @@ test('the tool lists and their dialogs', async ({ openPhone }) => {
   await tapButton(page, 'Book out: Digital Manometer');
   await captureScreen(page, 'tools/book-out');
   await tapButton(page, 'Cancel');
+  await tapButton(page, /out with others$/);
+  await getToolCard(page, 'Flue Gas Analyser').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tools/out-with-others');
 
   await openToolSection(page, 'Out of service');
   await captureScreen(page, 'tools/out-of-service');
@@ -54,7 +58,7 @@ test('the tool lists and their dialogs', async ({ openPhone }) => {
   await captureScreen(page, 'tools/already-booked-out');
 });
 
-test('a tool’s detail as a manager', async ({ openPhone }) => {
+test('a manager’s tool detail and attention list', async ({ openPhone }) => {
   const page = await openPhone();
   await tapButton(page, 'Try the demo');
   await openToolSection(page, 'Mine');
@@ -69,6 +73,10 @@ test('a tool’s detail as a manager', async ({ openPhone }) => {
   await tapButton(page, 'Cancel');
   await tapButton(page, /^Test or calibration due/);
   await captureScreen(page, 'tools/due-date');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Back');
+  await openManageSection(page, 'Tools');
+  await captureScreen(page, 'tools/attention');
 });
 
 test('tools when empty, offline or long-named', async ({

@@ -1,5 +1,6 @@
 import { describeItemQuantity, parseTypedQuantity } from '@brimful/rules';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import { Card, Footer, Screen, showToast } from '../../components/index.js';
 import { useRow, useSave } from '../../store/index.js';
@@ -50,6 +51,8 @@ export function RequestFormScreen({ navigation, route }) {
       leaveScreen();
       return;
     }
+    // With the keyboard up, a field's error can be out of view.
+    Keyboard.dismiss();
     const { quantityText, ...fields } = values;
     const qty = parseTypedQuantity(quantityText, item?.unit ?? '').quantity;
     const id = requestId ?? createId();

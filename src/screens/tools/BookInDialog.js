@@ -6,7 +6,7 @@ import {
   SegmentedSwitch,
   TextField,
 } from '../../components/index.js';
-import { useCurrentUser, useRow } from '../../store/index.js';
+import { useCurrentUser, useDraft, useRow } from '../../store/index.js';
 import { useToolSave } from './useToolSave.js';
 
 const USABLE_QUESTION = 'Can it still be used?';
@@ -19,9 +19,10 @@ export function BookInDialog({ tool, onClose }) {
   const user = useCurrentUser();
   const holder = useRow('users', tool.holderId);
   const [usable, setUsable] = useState(null);
-  const [fault, setFault] = useState('');
+  const draftKey = `tool-fault:${tool.loanId}`;
+  const [fault, setFault] = useDraft(draftKey, '');
   const { saveAndClose, fieldErrors, clearErrors, getDialogError } =
-    useToolSave(tool, onClose);
+    useToolSave(tool, onClose, draftKey);
 
   function handleUsableChange(value) {
     clearErrors();

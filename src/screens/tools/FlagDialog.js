@@ -1,11 +1,12 @@
-import { useState } from 'react';
 import { CardHeader, Dialog, TextField } from '../../components/index.js';
+import { useDraft } from '../../store/index.js';
 import { useToolSave } from './useToolSave.js';
 
 export function FlagDialog({ tool, onClose }) {
-  const [note, setNote] = useState('');
+  const draftKey = `tool-flag:${tool.id}`;
+  const [note, setNote] = useDraft(draftKey, '');
   const { saveAndClose, fieldErrors, clearErrors, getDialogError } =
-    useToolSave(tool, onClose);
+    useToolSave(tool, onClose, draftKey);
 
   function handleNoteChange(text) {
     clearErrors();

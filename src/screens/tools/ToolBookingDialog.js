@@ -9,7 +9,7 @@ import { ToolSummary } from './ToolSummary.js';
 const REASONS_BY_STATUS = {
   out: {
     title: 'Already booked out',
-    advice: 'Ask them to hand it over to you, or to book it in.',
+    advice: 'Ask them to hand it over or book it in.',
   },
   out_of_service: {
     title: 'Out of service',

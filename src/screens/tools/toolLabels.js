@@ -22,11 +22,11 @@ function getDueAlert(tool, today) {
     return null;
   }
   const day =
-    tool.dueDate === today ? 'today' : formatDate(tool.dueDate, today);
+    tool.dueDate === today ? 'Today' : formatDate(tool.dueDate, today);
   const wording =
     dueStatus === 'overdue'
       ? { tone: 'danger', title: 'Test overdue', message: `Was due ${day}` }
-      : { tone: 'warning', title: 'Test due soon', message: `Due ${day}` };
+      : { tone: 'warning', title: 'Test due soon', message: day };
   return { kind: 'due', icon: CalendarIcon, ...wording };
 }
 

@@ -130,3 +130,15 @@ test('a confirmed rejection joins the timeline with who and when', async () => {
   fireEvent.press(await screen.findByLabelText('Reject'));
   await expectText(/^Joanne Wrenfield · Today \d\d:\d\d$/);
 });
+
+test('a double tap in Manage does not approve the next request too', async () => {
+  await renderDemo();
+  await pressControl('button', 'Manage');
+  await pressControl('tab', /^Requests/);
+  const raisedCount = (await screen.findAllByText('Approve')).length;
+  const tapFirstApprove = () =>
+    act(async () => fireEvent.press(screen.getAllByText('Approve')[0]));
+  await tapFirstApprove();
+  await tapFirstApprove();
+  expect(screen.getAllByText('Approve')).toHaveLength(raisedCount - 1);
+});

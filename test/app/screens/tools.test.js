@@ -87,6 +87,15 @@ test('a flag shows on the tool, which stays with its holder', async () => {
   );
 });
 
+test('a typed note is still there after its dialog is closed', async () => {
+  await openTools('manager', 'Mine');
+  await pressControl('button', 'Flag: Thermal Imaging Camera');
+  fireEvent.changeText(screen.getByLabelText('What needs attention?'), 'Strap');
+  await pressControl('button', 'Cancel');
+  await pressControl('button', 'Flag: Thermal Imaging Camera');
+  expect(await screen.findByDisplayValue('Strap')).toBeOnTheScreen();
+});
+
 test('search finds a tool that is out, with its holder', async () => {
   await openTools('engineer', 'Mine');
   fireEvent.changeText(screen.getByLabelText('Search all tools'), 'flue');
@@ -160,4 +169,14 @@ describe('a tool’s history', () => {
     await pickDate(phone, '2099-03-02');
     await expectText('Test date set to Mon 2 Mar 2099');
   });
+});
+
+test('setting the next test takes a tool off Manage’s list', async () => {
+  const { phone } = await renderDemo();
+  await pressControl('button', 'Manage');
+  await pressControl('tab', /^Tools, /);
+  await pressControl('button', 'Set next test: Digital Manometer');
+  await pickDate(phone, '2099-03-02');
+  await expectText('Test due Mon 2 Mar 2099');
+  expect(screen.queryByText('WR-106')).toBeNull();
 });
