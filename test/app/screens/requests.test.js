@@ -1,4 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { pickDate } from '../../support/pickDate.js';
 import { pressControl, renderDemo } from '../../support/renderDemo.js';
 
@@ -136,8 +141,9 @@ test('a double tap in Manage does not approve the next request too', async () =>
   await pressControl('button', 'Manage');
   await pressControl('tab', /^Requests/);
   const raisedCount = (await screen.findAllByText('Approve')).length;
+  // fireEvent would pass a blocked press up to the Card's onPress.
   const tapFirstApprove = () =>
-    act(async () => fireEvent.press(screen.getAllByText('Approve')[0]));
+    userEvent.press(screen.getAllByText('Approve')[0]);
   await tapFirstApprove();
   await tapFirstApprove();
   expect(screen.getAllByText('Approve')).toHaveLength(raisedCount - 1);
