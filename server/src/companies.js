@@ -8,6 +8,9 @@ import { SELECT_LISTS } from './db/schema.js';
 
 const DEFAULT_TIME_ZONE = 'Europe/London';
 
+// Intl also takes abbreviations, but BST is Bangladesh and GMT has no summer time.
+const TIME_ZONE_NAME = /^(\w+\/.+|UTC)$/i;
+
 const nameSchema = createTextSchema({
   min: 1,
   max: 200,
@@ -31,16 +34,26 @@ function parseName(name) {
   return error ? refuseInvalid('name', error.issues[0].message) : data;
 }
 
-function parseTimeZone(timeZone) {
+function findCanonicalTimeZone(timeZone) {
   try {
     return new Intl.DateTimeFormat('en-GB', { timeZone }).resolvedOptions()
       .timeZone;
   } catch {
-    return refuseInvalid(
-      'timeZone',
-      `"${timeZone}" is not a time zone. Use a name such as ${DEFAULT_TIME_ZONE}.`,
-    );
+    return null;
   }
+}
+
+function parseTimeZone(timeZone) {
+  const canonicalName = TIME_ZONE_NAME.test(timeZone)
+    ? findCanonicalTimeZone(timeZone)
+    : null;
+  return (
+    canonicalName ??
+    refuseInvalid(
+      'timeZone',
+      `"${timeZone}" is not a time zone's full name. Use one such as ${DEFAULT_TIME_ZONE}.`,
+    )
+  );
 }
 
 /**

@@ -39,7 +39,7 @@ if (errors) {
 const { databaseUrl, publicUrl, smtpUrl, mailFrom, host, port, trustProxy } =
   settings;
 
-const migrationNames = await migrateOrExit(databaseUrl);
+const { migrationNames, isRestored } = await migrateOrExit(databaseUrl);
 const pool = createPool(databaseUrl);
 const mailer = createMailer({ smtpUrl, from: mailFrom });
 const app = await buildApp({
@@ -50,7 +50,7 @@ const app = await buildApp({
   trustProxy,
   logger: true,
 });
-app.log.info({ migrationNames }, 'Database is up to date');
+app.log.info({ migrationNames, isRestored }, 'Database is up to date');
 
 const stopSignal = waitForStopSignal();
 await app

@@ -2,8 +2,11 @@ import { Refusal, requireRole } from '@brimful/rules';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import { findUserByAccessToken } from '../auth/accessTokens.js';
-import { addApiHeaders } from '../http/headers.js';
-import { UNAVAILABLE_PROBLEM } from '../http/problems.js';
+import { addApiHeaders, getBearerToken } from '../http/headers.js';
+import {
+  UNAUTHENTICATED_PROBLEM,
+  UNAVAILABLE_PROBLEM,
+} from '../http/problems.js';
 import { addChangeRoutes } from './changeRoutes.js';
 import { addDetailRoutes } from './detailRoutes.js';
 import { addHistoryRoutes } from './historyRoutes.js';
@@ -12,12 +15,6 @@ import { addSyncRoutes } from './syncRoutes.js';
 
 const MAX_CONNECTION_WAITER_COUNT = 1000;
 const PREFLIGHT_CACHE_SECONDS = 7200;
-
-const UNAUTHENTICATED_PROBLEM = {
-  status: 401,
-  code: 'not_signed_in',
-  detail: 'Sign in to continue.',
-};
 
 /**
  * Sets `request.session` to `{ user, company }`. A route's config may waive
@@ -28,7 +25,7 @@ async function authorizeRequest(pool, request) {
   if (isPublic) {
     return;
   }
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1];
+  const token = getBearerToken(request);
   request.session = token && (await findUserByAccessToken(pool, token));
   if (!request.session) {
     throw new Refusal(UNAUTHENTICATED_PROBLEM);

@@ -1,7 +1,7 @@
-import { loadAndRunChange } from '@brimful/rules';
+import { Refusal, loadAndRunChange, queryByIds } from '@brimful/rules';
 import { runCompanyWrite } from '../db/companyWrite.js';
 import { isTransientDatabaseError } from '../db/errors.js';
-import { INTERNAL_PROBLEM } from '../http/problems.js';
+import { INTERNAL_PROBLEM, UNAUTHENTICATED_PROBLEM } from '../http/problems.js';
 
 const LOCK_TIMEOUT_MS = 5000;
 
@@ -16,12 +16,23 @@ export function getReceiptOutcome({ status, body }) {
   return status < 400 ? { result: body } : { problem: body };
 }
 
-async function fetchReceiptsById({ fetchRows }, user, parsedChanges) {
+/**
+ * The author is read again under the company's lock, because they may have been
+ * deactivated or given another role while the request waited.
+ */
+async function fetchAuthorAndReceipts({ fetchRows }, userId, parsedChanges) {
   const ids = parsedChanges.flatMap(({ change }) => change?.id ?? []);
-  const [receipts] = await fetchRows([
-    { table: 'receipts', where: { userId: user.id, id: ids } },
+  const [[user], receipts] = await fetchRows([
+    queryByIds('users', userId),
+    { table: 'receipts', where: { userId, id: ids } },
   ]);
-  return new Map(receipts.map(receipt => [receipt.id, receipt]));
+  if (!user.active) {
+    throw new Refusal(UNAUTHENTICATED_PROBLEM);
+  }
+  return {
+    user,
+    receiptsById: new Map(receipts.map(receipt => [receipt.id, receipt])),
+  };
 }
 
 async function applyNewChange(transaction, { change, fingerprint }, session) {
@@ -45,11 +56,11 @@ async function applyNewChange(transaction, { change, fingerprint }, session) {
 }
 
 /** Yields the outcome of each change, applying those that have no receipt. */
-async function* generateOutcomes(transaction, user, parsedChanges) {
+async function* generateOutcomes(transaction, userId, parsedChanges) {
   const { company } = transaction;
-  const receiptsById = await fetchReceiptsById(
+  const { user, receiptsById } = await fetchAuthorAndReceipts(
     transaction,
-    user,
+    userId,
     parsedChanges,
   );
   for (const [index, parsedChange] of parsedChanges.entries()) {
@@ -74,7 +85,8 @@ async function* generateOutcomes(transaction, user, parsedChanges) {
  * `{ result }` or `{ problem }` for each.
  *
  * If a change throws, the ones before it are still committed, its outcome is a
- * 500 problem, and the later ones have none. A transient database error rejects.
+ * 500 problem, and the later ones have none. A transient database error or a
+ * deactivated author rejects.
  */
 export async function applyChanges(context, parsedChanges) {
   if (parsedChanges.every(({ problem }) => problem)) {
@@ -89,7 +101,7 @@ export async function applyChanges(context, parsedChanges) {
       async transaction => {
         for await (const outcome of generateOutcomes(
           transaction,
-          user,
+          user.id,
           parsedChanges,
         )) {
           outcomes.push(outcome);
@@ -101,6 +113,7 @@ export async function applyChanges(context, parsedChanges) {
   } catch (error) {
     const failedIndex = outcomes.length;
     if (
+      error instanceof Refusal ||
       isTransientDatabaseError(error) ||
       failedIndex === parsedChanges.length
     ) {

@@ -1,16 +1,15 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
-import { CONNECTION_TIMEOUT_MS } from './pool.js';
+import { CONNECTION_TIMEOUT_MS, createPool } from './pool.js';
+import { recoverFromRestore } from './restores.js';
+import { runTransaction } from './transaction.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
 
-/**
- * Applies pending migrations and resolves to their names. Concurrent callers
- * wait on an advisory lock, so each migration runs once.
- */
-export async function migrateDatabase(databaseUrl) {
+/** Concurrent callers wait on an advisory lock, so each migration runs once. */
+async function applyPendingMigrations(databaseUrl) {
   const migrations = await runner({
     databaseUrl: {
       connectionString: databaseUrl,
@@ -24,4 +23,23 @@ export async function migrateDatabase(databaseUrl) {
     log: () => {},
   });
   return migrations.map(migration => migration.name);
+}
+
+/**
+ * Makes a new, older or restored database ready for use.
+ * @returns {Promise<{migrationNames: string[], isRestored: boolean}>}
+ */
+export async function migrateDatabase(databaseUrl) {
+  const migrationNames = await applyPendingMigrations(databaseUrl);
+  const pool = createPool(databaseUrl);
+  try {
+    const isRestored = await runTransaction(
+      pool,
+      'BEGIN ISOLATION LEVEL READ COMMITTED',
+      recoverFromRestore,
+    );
+    return { migrationNames, isRestored };
+  } finally {
+    await pool.end();
+  }
 }

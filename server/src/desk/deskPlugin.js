@@ -1,15 +1,12 @@
 import { PassThrough } from 'node:stream';
 import { Refusal, refuseNotFound } from '@brimful/rules';
-import { Semaphore, withTimeout } from 'async-mutex';
 import { z } from 'zod';
-import { addApiHeaders } from '../http/headers.js';
-import { UNAVAILABLE_PROBLEM } from '../http/problems.js';
+import { addApiHeaders, getBearerToken } from '../http/headers.js';
 import { findCompanyIdByKey } from './companyKeys.js';
 import { exportFile } from './exports/exportFile.js';
 import { EXPORT_FORMATS } from './exports/exportFormats.js';
 import { EXPORT_KINDS } from './exports/exportKinds.js';
 import { MAX_FILE_BYTES, requireSizeWithinLimit } from './files/limits.js';
-import { importFileInWorker } from './imports/importFileInWorker.js';
 import { IMPORT_KINDS } from './imports/importKinds.js';
 import {
   exportOptionsSchema,
@@ -17,11 +14,13 @@ import {
   postedOptionsSchema,
 } from './optionSchemas.js';
 import { recordPostedCursor } from './posting.js';
+import { TaskQueue } from './tasks/TaskQueue.js';
+import { runTaskInWorker } from './tasks/runTaskInWorker.js';
 
 // An import takes a thread, and an export a connection that phones also need.
 const MAX_CONCURRENT_IMPORT_COUNT = 2;
 const MAX_CONCURRENT_EXPORT_COUNT = 3;
-const QUEUE_TIMEOUT_MS = 60_000;
+const STALLED_READER_TIMEOUT_MS = 120_000;
 
 const INVALID_KEY_PROBLEM = {
   status: 401,
@@ -34,14 +33,6 @@ const MULTIPART_PROBLEM = {
   code: 'unsupported_type',
   detail: 'Send the file itself as the request body, not as a form.',
 };
-
-function createQueue(concurrency) {
-  return withTimeout(
-    new Semaphore(concurrency),
-    QUEUE_TIMEOUT_MS,
-    new Refusal(UNAVAILABLE_PROBLEM),
-  );
-}
 
 function buildKindRouteOptions(kinds, { summary, querystring }) {
   const names = Object.keys(kinds).join(', ');
@@ -62,7 +53,7 @@ function buildKindRouteOptions(kinds, { summary, querystring }) {
 }
 
 async function addImportRoute(app, { pool }) {
-  const queue = createQueue(MAX_CONCURRENT_IMPORT_COUNT);
+  const queue = new TaskQueue(MAX_CONCURRENT_IMPORT_COUNT);
   // The file's bytes decide its format, whatever type the client declares.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(
@@ -84,28 +75,45 @@ async function addImportRoute(app, { pool }) {
       querystring: importOptionsSchema,
     }),
     ({ companyId, params, query, body = Buffer.alloc(0) }) =>
-      queue.runExclusive(() =>
-        importFileInWorker(pool, companyId, {
-          ...query,
-          kind: params.kind,
-          buffer: body,
+      queue.runTask(companyId, () =>
+        runTaskInWorker('importBytes', {
+          pool,
+          companyId,
+          request: { ...query, kind: params.kind, bytes: body },
         }),
       ),
   );
 }
 
-async function sendExport(pool, { companyId, params, query }, reply) {
+function sendExportBody(reply, body, cursor) {
+  const { params, query } = reply.request;
+  reply
+    .type(EXPORT_FORMATS[query.format].contentType)
+    .headers({
+      'content-disposition': `attachment; filename="${params.kind}.${query.format}"`,
+      ...(cursor !== null && { 'brimful-cursor': cursor }),
+    })
+    .send(body);
+}
+
+/** ExcelJS holds a workbook's strings in memory, and writes them synchronously. */
+async function sendWorkbook(pool, { companyId, params, query }, reply) {
+  const { bytes, cursor } = await runTaskInWorker('exportBytes', {
+    pool,
+    companyId,
+    request: { ...query, kind: params.kind },
+  });
+  sendExportBody(reply, bytes, cursor);
+}
+
+async function streamCsv(pool, { companyId, params, query }, reply) {
   const { kind } = params;
   let body;
   function openOutput({ cursor }) {
+    // Closing the socket frees the queue's slot and the database connection.
+    reply.raw.setTimeout(STALLED_READER_TIMEOUT_MS, () => reply.raw.destroy());
     body = new PassThrough();
-    reply
-      .type(EXPORT_FORMATS[query.format].contentType)
-      .headers({
-        'content-disposition': `attachment; filename="${kind}.${query.format}"`,
-        ...(cursor !== null && { 'brimful-cursor': cursor }),
-      })
-      .send(body);
+    sendExportBody(reply, body, cursor);
     return body;
   }
   try {
@@ -120,7 +128,7 @@ async function sendExport(pool, { companyId, params, query }, reply) {
 }
 
 async function addExportRoute(app, { pool }) {
-  const queue = createQueue(MAX_CONCURRENT_EXPORT_COUNT);
+  const queue = new TaskQueue(MAX_CONCURRENT_EXPORT_COUNT);
   app.get(
     '/desk/exports/:kind',
     buildKindRouteOptions(EXPORT_KINDS, {
@@ -128,7 +136,11 @@ async function addExportRoute(app, { pool }) {
       querystring: exportOptionsSchema,
     }),
     async (request, reply) => {
-      await queue.runExclusive(() => sendExport(pool, request, reply));
+      const sendExport =
+        request.query.format === 'csv' ? streamCsv : sendWorkbook;
+      await queue.runTask(request.companyId, () =>
+        sendExport(pool, request, reply),
+      );
       return reply;
     },
   );
@@ -139,7 +151,7 @@ export async function deskPlugin(app, { pool }) {
   app.decorateRequest('companyId', null);
   app.addHook('onRequest', addApiHeaders);
   app.addHook('onRequest', async request => {
-    const key = /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1];
+    const key = getBearerToken(request);
     request.companyId = key && (await findCompanyIdByKey(pool, key));
     if (!request.companyId) {
       throw new Refusal(INVALID_KEY_PROBLEM);

@@ -45,10 +45,10 @@ export const exportOptionsSchema = z.strictObject({
     .optional(),
 });
 
-export const postedOptionsSchema = z.strictObject({
-  cursor: cursorSchema,
-  rewind: flagSchema,
-});
+export const postedOptionsSchema = z.strictObject(
+  { cursor: cursorSchema, rewind: flagSchema },
+  'Send a JSON object with "cursor" and, if needed, "rewind".',
+);
 
 export function parseOptions(schema, options) {
   const { data, error } = schema.safeParse(options);

@@ -1,6 +1,7 @@
 import { refuseConflict, refuseInvalid } from '@brimful/rules';
 import { z } from 'zod';
 import { runCompanyWrite } from '../db/companyWrite.js';
+import { isSkippedMovementId } from '../db/restores.js';
 
 /*
  * A cursor is a movement id. A company's ids commit in ascending order, because
@@ -28,18 +29,28 @@ export const cursorSchema = z
   .transform(Number)
   .refine(cursor => cursor >= 0, CURSOR_MESSAGE);
 
-/** Resolves to null if the company has never said how far it has posted. */
-export async function fetchPostedCursor(database, companyId) {
+async function fetchPostingState(database, companyId) {
   const { rows } = await database.query(
-    'SELECT posted_movement_id AS cursor FROM companies WHERE id = $1',
+    `SELECT posted_movement_id AS cursor, is_posted_cursor_stale AS "isStale"
+     FROM companies WHERE id = $1`,
     [companyId],
   );
-  return rows[0].cursor;
+  return rows[0];
 }
 
-export async function fetchLatestCursor(database, companyId) {
-  const { rows } = await database.query(LATEST_CURSOR_SQL, [companyId]);
-  return rows[0].cursor;
+/**
+ * Resolves to null if the company has never said how far it has posted.
+ * @throws {Refusal} If it has not said so again since a restore.
+ */
+export async function fetchPostedCursor(database, companyId) {
+  const { cursor, isStale } = await fetchPostingState(database, companyId);
+  if (isStale) {
+    refuseConflict(
+      'database_restored',
+      `Brimful's database has been restored or moved, and the desk may have posted past ${cursor} since. Give the last Movement ID that it has posted with "posted", then try again.`,
+    );
+  }
+  return cursor;
 }
 
 async function requireExportedCursor(client, companyId, cursor) {
@@ -48,12 +59,28 @@ async function requireExportedCursor(client, companyId, cursor) {
      WHERE company_id = $1 AND id = $2 AND ${IS_POSTABLE_SQL}`,
     [companyId, cursor],
   );
-  if (cursor !== 0 && rowCount === 0) {
+  const isKnown =
+    cursor === 0 || rowCount > 0 || (await isSkippedMovementId(client, cursor));
+  if (!isKnown) {
     refuseInvalid(
       'cursor',
       `${cursor} is not a Movement ID from this company's movements export.`,
     );
   }
+}
+
+/**
+ * Resolves to the cursor that follows an export of the movements after `after`.
+ * @throws {Refusal} If `after` is an id yet to be issued, which would hide movements.
+ */
+export async function fetchNextCursor(client, companyId, after) {
+  const { rows } = await client.query(LATEST_CURSOR_SQL, [companyId]);
+  const latestCursor = rows[0].cursor;
+  if (after <= latestCursor) {
+    return latestCursor;
+  }
+  await requireExportedCursor(client, companyId, after);
+  return after;
 }
 
 /**
@@ -63,7 +90,8 @@ async function requireExportedCursor(client, companyId, cursor) {
 export function recordPostedCursor(pool, companyId, { cursor, rewind }) {
   return runCompanyWrite(pool, companyId, async ({ client }) => {
     await requireExportedCursor(client, companyId, cursor);
-    const postedCursor = (await fetchPostedCursor(client, companyId)) ?? 0;
+    const postedCursor =
+      (await fetchPostingState(client, companyId)).cursor ?? 0;
     // A delayed retry must not make posted movements count a second time.
     if (cursor < postedCursor && !rewind) {
       refuseConflict(
@@ -73,7 +101,8 @@ export function recordPostedCursor(pool, companyId, { cursor, rewind }) {
       );
     }
     const { rows } = await client.query(
-      `UPDATE companies SET posted_movement_id = $2 WHERE id = $1
+      `UPDATE companies SET posted_movement_id = $2, is_posted_cursor_stale = false
+       WHERE id = $1
        RETURNING posted_movement_id AS cursor, (
          SELECT count(*) FROM movements
          WHERE company_id = $1 AND id > $2 AND ${IS_POSTABLE_SQL}

@@ -8,3 +8,7 @@ export const API_HEADERS = {
 export async function addApiHeaders(_request, reply) {
   reply.headers(API_HEADERS);
 }
+
+export function getBearerToken(request) {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1];
+}

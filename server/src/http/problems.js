@@ -5,6 +5,12 @@ import { API_HEADERS } from './headers.js';
 
 const RETRY_AFTER_SECONDS = 5;
 
+export const UNAUTHENTICATED_PROBLEM = {
+  status: 401,
+  code: 'not_signed_in',
+  detail: 'Sign in to continue.',
+};
+
 export const NOT_FOUND_PROBLEM = {
   status: 404,
   code: 'not_found',

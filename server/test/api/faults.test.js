@@ -86,6 +86,28 @@ test('a write whose connection is cut gets 503, and its retry is saved', async (
   assert.equal((await engineer.sendRequest(change)).status, 200);
 });
 
+/** Resolves to the response to a use whose author was updated while it waited. */
+async function sendUseDuringUserUpdate(assignmentSql) {
+  const { firm, engineer } = await createFirmClients(server);
+  const lock = await holdCompanyLock(server.databaseUrl, firm.company.id);
+  const response = engineer.sendRequest(createVanChange(firm, 'use', 1));
+  await lock.waitForBlockedWriter();
+  await lock.client.query(`UPDATE users SET ${assignmentSql} WHERE id = $1`, [
+    firm.engineer.id,
+  ]);
+  await lock.client.query('COMMIT');
+  await lock.release();
+  return response;
+}
+
+test('a write whose author is deactivated while it waits gets 401', async () => {
+  assert.equal((await sendUseDuringUserUpdate('active = false')).status, 401);
+});
+
+test('a write whose author loses the role while it waits gets 403', async () => {
+  assert.equal((await sendUseDuringUserUpdate("role = 'stores'")).status, 403);
+});
+
 test('an unreachable database gives 503, not 401, until it returns', async () => {
   const { engineer } = await createFirmClients(server);
   const name = new URL(server.databaseUrl).pathname.slice(1);

@@ -167,9 +167,11 @@ test('company names are unique regardless of case', async () => {
   });
 });
 
-test('an unknown time zone is refused', async () => {
-  await assert.rejects(
-    createCompany(pool, { name: 'Mars Plumbing', timeZone: 'Mars/Olympus' }),
-    { field: 'timeZone' },
-  );
-});
+for (const timeZone of ['Mars/Olympus', 'BST', 'GMT', '+01:00']) {
+  test(`the time zone ${timeZone} is refused`, async () => {
+    await assert.rejects(
+      createCompany(pool, { name: 'Mars Plumbing', timeZone }),
+      { field: 'timeZone' },
+    );
+  });
+}

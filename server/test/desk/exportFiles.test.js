@@ -153,3 +153,27 @@ test('a filter that the kind lacks is refused', async () => {
     status: 422,
   });
 });
+
+test('a cursor past the last movement is refused, not answered with nothing', async () => {
+  await assert.rejects(firm.exportFile('movements', { after: 999_999_999 }), {
+    status: 422,
+  });
+});
+
+test('an export and its cursor leave out a movement saved while it runs', async () => {
+  await firm.recordVanEvent('load', 1);
+  const expected = await firm.exportFile('movements');
+  const chunks = [];
+  const output = new Writable({
+    highWaterMark: 1,
+    write(chunk, _encoding, done) {
+      chunks.push(chunk);
+      firm.recordVanEvent('load', 2).then(() => done(), done);
+    },
+  });
+  const { cursor } = await exportFile(database.pool, firm.company.id, {
+    kind: 'movements',
+    openOutput: () => output,
+  });
+  assert.deepEqual({ buffer: Buffer.concat(chunks), cursor }, expected);
+});

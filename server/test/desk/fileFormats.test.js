@@ -33,6 +33,17 @@ const SAVED_FORMS = {
   }),
   'Windows-1252': iconv.encode(TAP_CSV, 'windows-1252'),
   'UTF-16 with tabs': iconv.encode(TAP_CSV.replaceAll(',', '\t'), 'utf16'),
+  'UTF-8 that is mostly English words': [
+    `SKU,Name,Notes\n0042,${TAP_NAME},${'for the heating and the ventilation of the station '.repeat(20)}`,
+  ],
+  'a space before each quoted cell': [
+    '"Price", "SKU", "Name"',
+    `"1", "0042", "${TAP_NAME.replace('"', '""')}"`,
+  ],
+  'a separator after every row': [
+    'SKU,Name,Box,Pallet',
+    `0042,${TAP_NAME},12,240,`,
+  ],
   'carriage returns alone': [TAP_CSV.replaceAll('\n', '')],
   'semicolons under a title with commas': [
     'Stock, by code, 2027',
@@ -197,6 +208,32 @@ test('an unquoted thousands mark is refused, not read as 1', async () => {
     'Shop,ELB-15,1,500',
   ]);
   assert.match(problems[0].message, /more cells than there are headings/);
+});
+
+test('an unquoted thousands mark before a blank last cell is refused', async () => {
+  const { problems } = await firm.captureRefusal('levels', [
+    'Location,SKU,Quantity,Notes',
+    'Shop,ELB-15,1,500,',
+    'Shop,TEE-22,4,',
+  ]);
+  assert.deepEqual(listCellPositions(problems), [[2, null]]);
+});
+
+test('an unquoted comma in a name is refused, not read as its unit', async () => {
+  const { problems } = await firm.captureRefusal('items', [
+    'SKU,Name,Unit,Barcode',
+    'TAP-1,Tap, chrome,each,',
+    'TAP-2,Tap,each,',
+  ]);
+  assert.deepEqual(listCellPositions(problems), [[2, null]]);
+});
+
+test('a quantity on order is not taken for a level', async () => {
+  const { message } = await firm.captureRefusal('levels', [
+    'Location,SKU,Qty (on order)',
+    'Shop,ELB-15,3',
+  ]);
+  assert.match(message, /no "Quantity" column/);
 });
 
 test('a code that a spreadsheet made a date or rounded is refused', async () => {

@@ -120,3 +120,12 @@ test('retiring a tool that is out names its holder', async () => {
   ]);
   assert.match(warnings[0].message, /Eve Engineer has it/);
 });
+
+test('an asset tag that lost its zeros does not make a second tool', async () => {
+  await firm.importFile('tools', ['Asset Tag,Name', '0042,Core Drill']);
+  const { problems } = await firm.captureRefusal('tools', [
+    'Asset Tag,Name',
+    '42,Core Drill',
+  ]);
+  assert.match(problems[0].message, /42 looks like 0042/);
+});

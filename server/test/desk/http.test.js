@@ -13,6 +13,7 @@ import {
   createUserClient,
   createVanChange,
 } from '../support/apiClient.js';
+import { holdCompanyLock } from '../support/companyState.js';
 import {
   createDeskFirm,
   listCellPositions,
@@ -216,4 +217,39 @@ test("a phone's writes during an upload all arrive", async () => {
 
   assert.equal((await upload).body.added, 6000);
   assert.equal(await firm.fetchLevel(firm.van), 6 + loadCount);
+});
+
+test("uploads waiting for one company's lock do not delay another's", async () => {
+  const otherFirm = await createDeskFirm(server.pool);
+  const { key } = await createCompanyKey(server.pool, otherFirm.company.id);
+  const lock = await holdCompanyLock(server.databaseUrl, firm.company.id);
+  const waitingUploads = [1, 2].map(() => uploadFile('items', NEW_ITEM_CSV));
+  await lock.waitForBlockedWriter();
+
+  const { status } = await new ApiClient(server.url, key)
+    .sendRequest({
+      method: 'POST',
+      path: '/desk/imports/items',
+      text: NEW_ITEM_CSV,
+    })
+    .finally(lock.release);
+
+  await Promise.all(waitingUploads);
+  assert.equal(status, 200);
+});
+
+test('a workbook of movements has the same cursor as the CSV', async () => {
+  await firm.loadFromShop(5);
+  const { cursor } = await firm.exportFile('movements');
+  const { headers } = await desk.sendRequest({
+    path: '/desk/exports/movements?format=xlsx',
+  });
+  assert.equal(Number(headers.get('brimful-cursor')), cursor);
+});
+
+test('a refused workbook export is a problem, not a file', async () => {
+  const { status, body } = await desk.sendRequest({
+    path: '/desk/exports/items?format=xlsx&after=0',
+  });
+  assert.deepEqual([status, body.field], [422, 'after']);
 });

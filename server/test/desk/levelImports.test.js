@@ -2,10 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { sumQuantities } from '@brimful/rules';
 import fc from 'fast-check';
-import {
-  fetchLatestCursor,
-  recordPostedCursor,
-} from '../../src/desk/posting.js';
+import { recordPostedCursor } from '../../src/desk/posting.js';
 import { createTestDatabase } from '../support/database.js';
 import { createDeskFirm, listCellPositions } from '../support/deskFirm.js';
 
@@ -31,7 +28,8 @@ function postCursor(cursor, rewind) {
 }
 
 async function postEverything() {
-  return postCursor(await fetchLatestCursor(database.pool, firm.company.id));
+  const { cursor } = await firm.exportFile('movements');
+  return postCursor(cursor);
 }
 
 test('a blank quantity leaves its level alone', async () => {

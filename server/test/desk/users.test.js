@@ -112,3 +112,12 @@ test("a leaver's history keeps their name", async () => {
     ['Eve Engineer'],
   ]);
 });
+
+test('an address pasted from a mail program is stored as sign-in reads it', async () => {
+  await firm.importFile('users', [
+    'Email,Name,Role',
+    'Pat O’Neill <Pat.O’Neill@example.test>,Pat,stores',
+  ]);
+  const emails = await firm.exportColumns('users', ['Email']);
+  assert.ok(emails.flat().includes("pat.o'neill@example.test"));
+});

@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
-import { setTimeout } from 'node:timers/promises';
 import { TABLES, getRowKey, isRowSynced } from '@brimful/rules';
 import pg from 'pg';
 import { fetchCompanyRows } from '../../src/db/fetchRows.js';
-
-const POLL_INTERVAL_MS = 10;
+import { waitUntil } from './waitUntil.js';
 
 function indexRows(rowsByTable) {
   return new Map(
@@ -35,26 +33,30 @@ export async function assertClientInSync(pool, { company }, user, client) {
   assert.deepEqual(indexRows(client.rows.toTables()), new Map(expectedEntries));
 }
 
-/** Takes a company's write lock on its own connection, as a long import does. */
-export async function holdCompanyLock(databaseUrl, companyId) {
+/** Holds the lock that `sql` takes, on its own connection, until `release`. */
+export async function holdLock(databaseUrl, sql, values) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query('BEGIN');
-  await client.query('SELECT FROM companies WHERE id = $1 FOR NO KEY UPDATE', [
-    companyId,
-  ]);
+  await client.query(sql, values);
 
-  async function waitForBlockedWriter() {
-    while (true) {
+  function waitForBlockedWriter() {
+    return waitUntil(async () => {
       const { rows } = await client.query(
         `SELECT pid FROM pg_locks
          WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`,
       );
-      if (rows.length > 0) {
-        return rows[0].pid;
-      }
-      await setTimeout(POLL_INTERVAL_MS);
-    }
+      return rows[0]?.pid;
+    });
   }
   return { client, waitForBlockedWriter, release: () => client.end() };
+}
+
+/** Takes a company's write lock, as a long import does. */
+export function holdCompanyLock(databaseUrl, companyId) {
+  return holdLock(
+    databaseUrl,
+    'SELECT FROM companies WHERE id = $1 FOR NO KEY UPDATE',
+    [companyId],
+  );
 }

@@ -39,9 +39,8 @@ export async function createEmptyDatabase() {
   };
 }
 
-/** Creates a migrated throwaway database. `drop` also ends `pool`. */
-export async function createTestDatabase() {
-  const { databaseUrl, drop } = await createEmptyDatabase();
+/** Migrates a throwaway database and adds a `pool`, which `drop` also ends. */
+export async function openTestDatabase({ databaseUrl, drop }) {
   await migrateDatabase(databaseUrl);
   const pool = createPool(databaseUrl);
   return {
@@ -52,4 +51,8 @@ export async function createTestDatabase() {
       await drop();
     },
   };
+}
+
+export async function createTestDatabase() {
+  return openTestDatabase(await createEmptyDatabase());
 }

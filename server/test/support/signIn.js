@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
-import { setTimeout as sleep } from 'node:timers/promises';
 import withCookies from 'fetch-cookie';
 import * as oauth from 'openid-client';
+import { waitUntil } from './waitUntil.js';
 
 const CLIENT_ID = 'brimful-app';
 export const REDIRECT_URI = 'com.brimful.app:/signed-in';
-
-const MAIL_TIMEOUT_MS = 15_000;
-const MAIL_POLL_INTERVAL_MS = 10;
 
 /** Returns openid-client's configuration for the server at `url`. */
 export function discoverServer(url) {
@@ -71,16 +68,10 @@ export class SignInBrowser {
 
   /** Resolves to the code mailed to `email` since the last request for one. */
   async waitForCode(email) {
-    const deadline = Date.now() + MAIL_TIMEOUT_MS;
-    while (Date.now() < deadline) {
-      const newMail = this.sentMail.slice(this.mailIndex);
-      const mail = newMail.find(({ to }) => to === email);
-      if (mail) {
-        return mail.text.match(/\d{8}/)[0];
-      }
-      await sleep(MAIL_POLL_INTERVAL_MS);
-    }
-    assert.fail(`No mail to ${email} within ${MAIL_TIMEOUT_MS} ms`);
+    const mail = await waitUntil(() =>
+      this.sentMail.slice(this.mailIndex).find(({ to }) => to === email),
+    );
+    return mail.text.match(/\d{8}/)[0];
   }
 
   /** Opens the page, submits `email`, and resolves to the mailed code. */

@@ -6,9 +6,10 @@ import { createTestDatabase } from './database.js';
 /**
  * Starts the app on a throwaway database and an ephemeral loopback port.
  * `options` override those of buildApp. Mail is appended to `sentMail`.
+ * `options.database`, from openTestDatabase, replaces the new database.
  */
-export async function startTestServer(options = {}) {
-  const { databaseUrl, pool, drop } = await createTestDatabase();
+export async function startTestServer({ database, ...options } = {}) {
+  const { databaseUrl, pool, drop } = database ?? (await createTestDatabase());
   // The app needs its URL before it is built, so the port is bound first.
   const server = createServer({ keepAliveTimeout: 0 }).listen(0, '127.0.0.1');
   await once(server, 'listening');

@@ -1,14 +1,14 @@
 import { formatQuantity, refuseInvalid } from '@brimful/rules';
 import { ParameterList } from '../../db/statements.js';
 import { runSnapshotRead } from '../../db/transaction.js';
-import { fetchLatestCursor, fetchPostedCursor } from '../posting.js';
+import { fetchNextCursor, fetchPostedCursor } from '../posting.js';
 import { EXPORT_FORMATS } from './exportFormats.js';
 import { EXPORT_KINDS } from './exportKinds.js';
 
 /** Small, because other requests wait while a batch is formatted. */
 const FETCH_ROW_COUNT = 250;
 
-// The idle timeout frees the connection if the reader stalls.
+// The idle timeout releases the snapshot if the reader stalls.
 const CONFIGURE_TRANSACTION_SQL = `
   SELECT set_config('TimeZone', time_zone, true),
     set_config('cursor_tuple_fraction', '1', true),
@@ -130,7 +130,7 @@ export async function exportFile(pool, companyId, request) {
     );
     const cursor =
       cursorSql && !from && !to
-        ? await fetchLatestCursor(client, companyId)
+        ? await fetchNextCursor(client, companyId, after ?? 0)
         : null;
 
     const controller = new AbortController();

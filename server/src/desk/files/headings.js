@@ -17,6 +17,15 @@ import { HEADING_SEARCH_COLUMN_COUNT } from './limits.js';
  */
 
 const BRACKETED_NOTE = /[([][^([]*[)\]]$/;
+// "Qty (in stock)" is a quantity in stock, and "Qty (on order)" is not.
+const OTHER_MEANING_NOTE =
+  /order|allocated|reserved|committed|sold|incoming|outgoing|\bmin|supplier|vendor|manufacturer/i;
+
+function removeNote(heading) {
+  return heading.replace(BRACKETED_NOTE, note =>
+    OTHER_MEANING_NOTE.test(note) ? note : '',
+  );
+}
 
 /** Reduces a heading to its letters and digits, with abbreviations expanded. */
 export function normalizeHeading(heading) {
@@ -49,7 +58,7 @@ function listColumns({ leadingRows, merges }, rowIndex) {
       lastIndex: merge?.lastColumn ?? index,
       // A heading may be split over two rows, or end in a bracketed note.
       spellings: [`${textAbove} ${text}`, text].map(normalizeHeading),
-      spellingWithoutNote: normalizeHeading(text.replace(BRACKETED_NOTE, '')),
+      spellingWithoutNote: normalizeHeading(removeNote(text)),
     };
   });
 }

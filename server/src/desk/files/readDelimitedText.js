@@ -10,6 +10,11 @@ import {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINE_FEED = 0x0a;
+const PADDED_QUOTED_CELL = /^ +"(.*)" *$/;
+
+// chardet's score for valid UTF-8 with one non-ASCII character. English words
+// can score higher as Latin-1.
+const MIN_UNICODE_CONFIDENCE = 80;
 
 function countLinesAfterFirst(buffer) {
   // A final line feed, which takes two bytes in UTF-16, starts no line.
@@ -23,15 +28,28 @@ function countLinesAfterFirst(buffer) {
   return lineCount;
 }
 
+/** chardet tells 8-bit code pages apart by language, which part lists lack. */
+function isUnicodeMatch({ name, confidence }) {
+  return name.startsWith('UTF') && confidence >= MIN_UNICODE_CONFIDENCE;
+}
+
 function decodeText(buffer) {
-  const detected = chardet.detect(buffer);
-  // chardet tells 8-bit code pages apart by language, which part lists lack.
-  const encoding = detected?.startsWith('UTF') ? detected : 'windows-1252';
+  const encoding =
+    chardet.analyse(buffer).find(isUnicodeMatch)?.name ?? 'windows-1252';
   return iconv.decode(buffer, encoding).replace(/\r*\n|\r/g, '\n');
 }
 
+/** Papa takes a quotation mark that follows a space for text: `a, "b"`. */
+function unquotePaddedCell(cell) {
+  return PADDED_QUOTED_CELL.exec(cell)?.[1].replaceAll('""', '"') ?? cell;
+}
+
 function parseRows(text, delimiter) {
-  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
+  const { data, errors } = Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    transform: unquotePaddedCell,
+  });
   // A quoted cell that is never closed would absorb the rows after it.
   if (errors.length > 0) {
     throw new ImportRefusal({

@@ -8,6 +8,9 @@ const FOOTER =
 const COMMENT = /^# /;
 const MIN_SENTENCE_WORD_COUNT = 4;
 
+// A number such as 1,500 or 2,5, or text such as "Tap, chrome".
+const VALUE_WITH_COMMA = /(^|,)\d{1,3},\d{1,3}(\.\d+)?,|[^,], \S/;
+
 // Values of a desk system's Type column for lines that are not stock.
 const NON_STOCK_TYPE = /^(service|non-? ?(inventory|stock)|category|bundle)$/i;
 
@@ -51,4 +54,18 @@ export function createPageHeaderTest(pageHeaderRows) {
   const joinedTexts = new Set(pageHeaderRows.map(joinTexts));
   return row =>
     firstTexts.has(getFirstText(row)) && joinedTexts.has(joinTexts(row));
+}
+
+/** Returns a predicate for rows in which an unquoted delimiter split a value. */
+export function createSplitRowTest({ delimiter, headingCells, rows }) {
+  if (!delimiter) {
+    return () => false;
+  }
+  const columnCount = headingCells.length;
+  // Some systems end every row with a delimiter, so its extra cell proves nothing.
+  const hasExactRow = rows.some(row => row.length === columnCount);
+  return row =>
+    row.length > columnCount &&
+    (row.slice(columnCount).some(getCellText) ||
+      (hasExactRow && VALUE_WITH_COMMA.test(row.join(delimiter))));
 }

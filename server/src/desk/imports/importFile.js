@@ -61,7 +61,7 @@ async function parseFile(buffer, kind, options) {
 
 /**
  * Imports one file into a company, all or nothing. Parsing blocks the thread,
- * so a server calls importFileInWorker instead.
+ * so a server calls it through runTaskInWorker.
  *
  * @param {object} request
  * @param {string} request.kind A name in IMPORT_KINDS.

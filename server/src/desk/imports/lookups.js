@@ -12,6 +12,19 @@ export function removeLeadingZeros(code) {
   return code.replace(/^0+(?=\d+$)/, '');
 }
 
+/** Maps 781 to the row whose `codeField` is 00781, as a spreadsheet saves it. */
+export function indexByUnpaddedCode(rows, codeField) {
+  return new Map(
+    rows
+      .filter(row => /^0\d+$/.test(row[codeField]))
+      .map(row => [removeLeadingZeros(row[codeField]), row]),
+  );
+}
+
+export function describeDroppedZeros(code, paddedCode) {
+  return `${code} looks like ${paddedCode} with its zeros dropped by a spreadsheet. Export it again, or format the column as text.`;
+}
+
 /** Returns a function that finds one of `locations` by its name. */
 export function createLocationFinder(locations) {
   const locationsByKey = new Map(
@@ -38,18 +51,13 @@ export function requireVanLocation(record, { findLocation, report }) {
 export class ItemLookup {
   constructor(items) {
     this.itemsBySku = new Map(items.map(item => [getCodeKey(item.sku), item]));
-    this.itemsByUnpaddedSku = new Map(
-      items
-        .filter(item => /^0\d+$/.test(item.sku))
-        .map(item => [removeLeadingZeros(item.sku), item]),
-    );
+    this.itemsByUnpaddedSku = indexByUnpaddedCode(items, 'sku');
   }
 
   findItem(sku) {
     return this.itemsBySku.get(getCodeKey(sku));
   }
 
-  /** Finds 00781 from 781, which is how a spreadsheet saves it. */
   findZeroPaddedItem(sku) {
     return this.itemsByUnpaddedSku.get(sku);
   }
@@ -64,7 +72,7 @@ export class ItemLookup {
         record,
         'sku',
         paddedItem
-          ? `${sku} looks like ${paddedItem.sku} with its zeros dropped by a spreadsheet. Export it again, or format the column as text.`
+          ? describeDroppedZeros(sku, paddedItem.sku)
           : `There is no item ${sku}. Import the items first.`,
       );
     }

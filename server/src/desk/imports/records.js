@@ -5,6 +5,7 @@ import {
 } from '../files/cells.js';
 import {
   createPageHeaderTest,
+  createSplitRowTest,
   hasOnlyNumbers,
   isAnnotationRow,
   isNonStockRow,
@@ -77,7 +78,7 @@ function parseRow(row, rowNumber, readers, report) {
 }
 
 /** Returns 'data', 'skipped', 'blankKey' or 'tooWide' for a non-blank row. */
-function classifyRow(row, { table, keyColumn, options }) {
+function classifyRow(row, { isSplitRow, keyColumn, options }) {
   const keyText = getCellText(getCell(row, keyColumn));
   if (isAnnotationRow(row, keyText)) {
     return 'skipped';
@@ -87,9 +88,7 @@ function classifyRow(row, { table, keyColumn, options }) {
       ? 'skipped'
       : 'blankKey';
   }
-  const isTooWide =
-    table.delimiter && row.slice(table.headingCells.length).some(getCellText);
-  return isTooWide ? 'tooWide' : 'data';
+  return isSplitRow(row) ? 'tooWide' : 'data';
 }
 
 /** Returns the valid records of `table`, and reports every other row. */
@@ -101,6 +100,7 @@ export function readRecords(table, { fields, options, report }) {
     ...table.titleRows,
     table.headingCells,
   ]);
+  const isSplitRow = createSplitRowTest(table);
 
   const records = [];
   table.rows.forEach((row, index) => {
@@ -108,7 +108,7 @@ export function readRecords(table, { fields, options, report }) {
       return;
     }
     const rowNumber = table.headingRowNumber + index + 1;
-    switch (classifyRow(row, { table, keyColumn, options })) {
+    switch (classifyRow(row, { isSplitRow, keyColumn, options })) {
       case 'skipped':
         report.addWarning(
           { rowNumber },

@@ -6,7 +6,11 @@ import {
   MAX_CODE_LENGTH,
   MAX_NAME_LENGTH,
 } from '../commonFields.js';
-import { getCodeKey } from '../lookups.js';
+import {
+  describeDroppedZeros,
+  getCodeKey,
+  indexByUnpaddedCode,
+} from '../lookups.js';
 import { mergeRepeatedRecords } from '../records.js';
 import {
   applyInBatches,
@@ -66,13 +70,22 @@ const FIELDS = [
   ACTIVE_FIELD,
 ];
 
-function createTool(record, report) {
-  const { assetTag } = record;
-  report.requireValue(
-    record,
-    'name',
-    `${assetTag} is new, so it needs a Name.`,
-  );
+function createTool(record, { toolsByUnpaddedTag, report }) {
+  const { assetTag, name } = record;
+  const paddedTool = toolsByUnpaddedTag.get(assetTag);
+  if (paddedTool && (name === undefined || name === paddedTool.name)) {
+    report.addProblem(
+      record,
+      'assetTag',
+      describeDroppedZeros(assetTag, paddedTool.assetTag),
+    );
+  } else {
+    report.requireValue(
+      record,
+      'name',
+      `${assetTag} is new, so it needs a Name.`,
+    );
+  }
   return {
     id: randomUUID(),
     assetTag,
@@ -86,10 +99,11 @@ function createTool(record, report) {
   };
 }
 
-function applyTool(rows, record, { toolsByTag, report }) {
+function applyTool(rows, record, lookups) {
+  const { toolsByTag, report } = lookups;
   const { assetTag, name, dueDate, active } = record;
   const storedRow = toolsByTag.get(getCodeKey(assetTag));
-  const row = mergeValues(storedRow ?? createTool(record, report), {
+  const row = mergeValues(storedRow ?? createTool(record, lookups), {
     name,
     dueDate,
     active,
@@ -114,11 +128,12 @@ export const toolsImport = {
       { table: 'tools' },
       { table: 'users' },
     ]);
-    const toolsByTag = new Map(
-      storedRows
-        .select({ table: 'tools' })
-        .map(tool => [getCodeKey(tool.assetTag), tool]),
-    );
+    const tools = storedRows.select({ table: 'tools' });
+    const lookups = {
+      toolsByTag: new Map(tools.map(tool => [getCodeKey(tool.assetTag), tool])),
+      toolsByUnpaddedTag: indexByUnpaddedCode(tools, 'assetTag'),
+      report,
+    };
     await applyInBatches(context, {
       records: mergeRepeatedRecords(records, {
         getKey: record => getCodeKey(record.assetTag),
@@ -126,8 +141,7 @@ export const toolsImport = {
         report,
       }),
       storedRows,
-      applyRecord: (rows, record) =>
-        applyTool(rows, record, { toolsByTag, report }),
+      applyRecord: (rows, record) => applyTool(rows, record, lookups),
     });
   },
 };

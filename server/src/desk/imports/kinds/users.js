@@ -1,24 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { canAccessArea, canHoldTools } from '@brimful/rules';
-import { z } from 'zod';
 import { revokeUserSessions } from '../../../auth/accessTokens.js';
-import {
-  createChoiceParser,
-  createTextParser,
-  parseWithSchema,
-} from '../../files/values.js';
+import { parseEmail } from '../../../auth/formFields.js';
+import { createChoiceParser, createTextParser } from '../../files/values.js';
 import { describeHeldTools, fetchUsersByEmail } from '../../users.js';
 import { ACTIVE_FIELD, MAX_CODE_LENGTH, VAN_FIELD } from '../commonFields.js';
 import { createLocationFinder, requireVanLocation } from '../lookups.js';
 import { mergeRepeatedRecords } from '../records.js';
 import { applyInBatches, mergeValues, putChangedRow } from '../rowChanges.js';
 
-const MAX_EMAIL_LENGTH = 254;
 const NO_VAN = /^(none|no van)$/i;
 
-const emailSchema = z
-  .email('This is not an email address.')
-  .max(MAX_EMAIL_LENGTH, 'This email address is too long.');
+/** Sign-in parses addresses in the same way, so the two always agree. */
+function parseEmailCell(text) {
+  const email = parseEmail(text);
+  return email
+    ? { value: email }
+    : { problem: 'This is not an email address.' };
+}
+
 const parseName = createTextParser(MAX_CODE_LENGTH);
 
 const FIELDS = [
@@ -27,7 +27,7 @@ const FIELDS = [
     headings: ['Email', 'Email Address', 'Work Email'],
     required: true,
     isKey: true,
-    parse: text => parseWithSchema(emailSchema, text.toLowerCase()),
+    parse: parseEmailCell,
   },
   {
     name: 'name',
