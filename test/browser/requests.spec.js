@@ -51,7 +51,7 @@ test('a double tap on Approve moves a request one step', async ({
   ).boundingBox();
 
   // With the clock paused, no time passes between the taps on a slow machine.
-  await page.clock.pauseAt(Date.now() + 1000);
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
   await page.mouse.click(x + width / 2, y + height / 2);
   await getButton(page, /^Mark picked/).waitFor();
   await page.mouse.click(x + width / 2, y + height / 2);
