@@ -89,6 +89,8 @@ export const CountRow = memo(function CountRow({
   const edit = useCountEdit(editor, itemId);
   const isOpen = take.status === 'open';
   const showsExpected = !(isOpen && take.blind);
+  // The variance is the saved count's, so it would contradict typed text.
+  const showsVariance = showsExpected && !(isOpen && edit?.isTyped);
 
   // A focused input gets no blur event when its row unmounts.
   useEffect(
@@ -140,7 +142,7 @@ export const CountRow = memo(function CountRow({
         </>
       }
     >
-      {showsExpected && line && hasVariance(line) && (
+      {showsVariance && line && hasVariance(line) && (
         <Text variant="label" tone={getVarianceTone(getVariance(line))}>
           {`Variance ${formatVariance(getVariance(line))}`}
         </Text>

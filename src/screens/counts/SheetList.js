@@ -18,7 +18,7 @@ export function SheetList({ take, sheet, focus, header }) {
   const headerHeightRef = useRef(0);
 
   useEffect(() => {
-    const offset = view.pinnedItem ? headerHeightRef.current : 0;
+    const offset = view.pinnedItem ? spacing.md + headerHeightRef.current : 0;
     listRef.current.scrollToOffset({ offset, animated: false });
   }, [view]);
 
