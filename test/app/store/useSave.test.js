@@ -2,10 +2,9 @@ import { act } from '@testing-library/react-native';
 import {
   useDraft,
   usePreference,
-  useQueue,
   useRefusalListener,
-  useRefusals,
   useSave,
+  useUnsavedChanges,
 } from '../../../src/store/index.js';
 import { SECOND_MS, SyncScenario } from '../../support/SyncScenario.js';
 import { renderStoreHook } from '../../support/renderStoreHook.js';
@@ -115,13 +114,13 @@ test('a refused change moves from the queue to the refusals', async () => {
   const listener = jest.fn();
   const { result } = renderStoreHook(phone, () => {
     useRefusalListener(listener);
-    return [useQueue().changes.length, useRefusals().refusals.length];
+    return useUnsavedChanges().map(change => change.status);
   });
   await act(() => phone.saveChanges(scenario.buildUse(2)));
-  expect(result.current).toEqual([1, 0]);
+  expect(result.current).toEqual(['pending']);
 
   phone.api.queueResponses('sendChanges', 409);
   await act(() => phone.setConnected(true));
-  expect(result.current).toEqual([0, 1]);
+  expect(result.current).toEqual(['refused']);
   expect(listener).toHaveBeenCalledTimes(1);
 });
