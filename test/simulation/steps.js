@@ -1,5 +1,6 @@
 import { DAY_MS, ROLES } from '@brimful/rules';
 import { MAX_RETRY_DELAY_MS } from '../../src/sync/queue/retryPolicy.js';
+import { flushPromises } from '../support/FakeClock.js';
 import { buildRequests } from './changes/buildRequests.js';
 
 const OUTAGE_ATTEMPT_COUNT = 11;
@@ -39,6 +40,8 @@ async function dismissRefusals({ simulation, phone }) {
 }
 
 async function discardChange({ simulation, phone, random }) {
+  // The user reads the dependants after any pull in progress has been shown.
+  await flushPromises();
   const { engine } = phone;
   const change =
     phone.isReady() && random.pickElement(engine.listQueuedChanges());
