@@ -1,5 +1,5 @@
 /* global jest */
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App.js';
 import { createDemo as createSampleDemo } from '../../dev/demo/createDemo.js';
@@ -8,7 +8,11 @@ import { createTestDevice } from './createTestDevice.js';
 import { PHONE_METRICS } from './renderComponent.js';
 
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  // An asynchronous act() also covers the promises that the press starts.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 /** Renders the whole App on stand-ins. `createDemo` replaces the sample firm; other `settings` go to createTestDevice. */

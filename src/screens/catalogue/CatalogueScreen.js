@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useRef, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import {
   Card,
   CardHeader,
@@ -12,6 +12,7 @@ import { CatalogueIcon } from '../../theme/icons.js';
 import { DEFAULT_RESULT_LIMIT } from '../../utils/search/SearchIndex.js';
 import { NO_MATCHING_ITEMS } from '../shared/ItemOptionList.js';
 import { ItemSearchField } from '../shared/ItemSearchField.js';
+import { useScrollReset } from '../shared/useScrollReset.js';
 import { LevelFreshness } from './LevelFreshness.js';
 import { LevelSummary } from './LevelSummary.js';
 
@@ -35,7 +36,7 @@ export function CatalogueScreen({ navigation }) {
   const query = useDeferredValue(text).trim();
   const items = useItemList(query);
   const vanId = useCurrentVan()?.id;
-  const listRef = useRef(null);
+  const listRef = useScrollReset(query);
   const isTruncated = query !== '' && items.length === DEFAULT_RESULT_LIMIT;
 
   const openItem = useCallback(
@@ -47,17 +48,12 @@ export function CatalogueScreen({ navigation }) {
     [vanId, openItem],
   );
 
-  function handleChangeText(nextText) {
-    setText(nextText);
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }
-
   return (
     <Screen title="Catalogue" onBack={navigation.goBack} scroll={false}>
       <Toolbar>
         <ItemSearchField
           value={text}
-          onChangeText={handleChangeText}
+          onChangeText={setText}
           onScanItem={({ item }) => openItem(item)}
         />
       </Toolbar>

@@ -1,8 +1,9 @@
 import { getRowKey } from '@brimful/rules';
 import { useMemo } from 'react';
-import { List, LoadingState, Notice, Toolbar } from '../../components/index.js';
+import { List, Notice, Toolbar } from '../../components/index.js';
 import { useHistoryFeed } from '../../store/index.js';
 import { HistoryIcon, OfflineIcon } from '../../theme/icons.js';
+import { OlderEntries } from '../shared/OlderEntries.js';
 import { LocationFilter } from './LocationFilter.js';
 import { MovementCard } from './MovementCard.js';
 import { indexCauseReasons } from './describeMovement.js';
@@ -19,11 +20,16 @@ function getMovementKey(movement) {
 }
 
 function MovementFeed({ itemId, locationId }) {
-  const { rows, hasMore, isLoading, isOffline, error, loadMore } =
-    useHistoryFeed({ feed: 'itemMovements', id: itemId, filterId: locationId });
+  const feed = useHistoryFeed({
+    feed: 'itemMovements',
+    id: itemId,
+    filterId: locationId,
+  });
+  const { rows, hasMore, isLoading, isOffline, error, loadMore } = feed;
   const causeReasons = useMemo(() => indexCauseReasons(rows), [rows]);
+  // Without the server even recent desk figures are missing, so say so at the top.
   const isIncomplete = isOffline && hasMore;
-  const hasRows = rows.length > 0;
+  const canLoadOlder = rows.length > 0 && !isOffline && !error;
 
   function renderMovement({ item: movement }) {
     return (
@@ -54,7 +60,7 @@ function MovementFeed({ itemId, locationId }) {
           />
         )
       }
-      footer={isLoading && hasRows && <LoadingState />}
+      footer={canLoadOlder && <OlderEntries feed={feed} />}
     />
   );
 }

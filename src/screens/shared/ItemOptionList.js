@@ -1,6 +1,7 @@
 import { Card, List, ListRow } from '../../components/index.js';
 import { useItemList } from '../../store/index.js';
 import { SearchIcon } from '../../theme/icons.js';
+import { useScrollReset } from './useScrollReset.js';
 
 export const ITEM_SEARCH_LABEL = 'Name, SKU or barcode';
 
@@ -17,6 +18,7 @@ const NO_ITEMS = {
 /** The items that match `text`, as rows to choose from. */
 export function ItemOptionList({ text, ids, getDetail, onSelect }) {
   const items = useItemList(text, { ids });
+  const listRef = useScrollReset(text);
 
   function renderItem({ item }) {
     return (
@@ -32,6 +34,7 @@ export function ItemOptionList({ text, ids, getDetail, onSelect }) {
 
   return (
     <List
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       empty={text.trim() === '' ? NO_ITEMS : NO_MATCHING_ITEMS}

@@ -58,7 +58,6 @@ describe('the scanner', () => {
   test('refusing the camera hides scanning until it is allowed in settings', async () => {
     const { phone } = await renderDemo();
     await pressControl('button', 'Scan anything');
-    await act(() => jest.advanceTimersByTimeAsync(0));
     await act(async () => phone.answerPrompt(false));
     expect(queryButton('Scan anything')).toBeNull();
 
@@ -118,8 +117,7 @@ describe('the catalogue', () => {
     await openCatalogue({ hasCamera: false });
     expect(queryButton('Scan a barcode')).toBeNull();
     submitText(SEARCH_LABEL, 'nip-1');
-    const level = await screen.findByText('Mill Lane Shop');
-    await act(async () => fireEvent.press(level));
+    await pressControl('button', /^Mill Lane Shop/);
     expect(await screen.findByText(/from the desk system$/)).toBeVisible();
   });
 

@@ -63,7 +63,7 @@ describe('a continuous ItemScanner', () => {
     presentCode(UNKNOWN_BARCODE);
     await pressControl('button', 'Item: Choose');
     await pressControl('button', /Bib Tap/);
-    await act(async () => fireEvent.press(screen.getByLabelText('Link')));
+    await pressControl('button', 'Link');
     presentCode(UNKNOWN_BARCODE);
     expect(onResult.mock.calls).toEqual([[{ item: bibTap, packSize: 1 }]]);
   });
