@@ -1,24 +1,14 @@
+import { SELECT_LISTS } from '../db/schema.js';
 import { computeSha256 } from './hash.js';
 
 const FIND_USER_SQL = `
   SELECT
-    json_build_object(
-      'id', users.id,
-      'displayName', users.display_name,
-      'role', users.role,
-      'vanId', users.van_id,
-      'temporaryVanId', users.temporary_van_id,
-      'temporaryVanDate', users.temporary_van_date,
-      'active', users.active
-    ) AS "user",
-    json_build_object(
-      'id', companies.id,
-      'name', companies.name,
-      'timeZone', companies.time_zone
-    ) AS company
+    (SELECT to_json(fields) FROM (SELECT ${SELECT_LISTS.users}) fields) AS "user",
+    (SELECT to_json(fields) FROM (
+      SELECT ${SELECT_LISTS.companies} FROM companies WHERE id = users.company_id
+    ) fields) AS company
   FROM oauth_records AS token
   JOIN users ON users.auth_subject = token.auth_subject
-  JOIN companies ON companies.id = users.company_id
   WHERE token.id_hash = $1
     AND token.model = 'AccessToken'
     AND token.expires_at > now()

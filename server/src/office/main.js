@@ -15,7 +15,8 @@ function describeFailure(error) {
 // EPIPE means that the reader of standard output, such as `head`, has finished.
 process.stdout.on('error', error => {
   if (error.code !== 'EPIPE') {
-    throw error;
+    console.error(`Could not write the output: ${error.message}.`);
+    process.exitCode = 1;
   }
   process.exit();
 });

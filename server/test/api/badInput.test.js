@@ -237,7 +237,7 @@ for (const { name, text, expectedStatus } of UNREADABLE_BODIES) {
   });
 }
 
-test('a body past the size limit gets 413 before it is uploaded', async t => {
+test('a body past the size limit gets 413 before it is uploaded', async context => {
   const request = createHttpRequest(`${server.url}/batch`, {
     method: 'POST',
     headers: {
@@ -246,7 +246,7 @@ test('a body past the size limit gets 413 before it is uploaded', async t => {
       'content-length': 17 * 1024 * 1024,
     },
   });
-  t.after(() => request.destroy());
+  context.after(() => request.destroy());
   request.flushHeaders();
   const [response] = await once(request, 'response');
   assert.equal(response.statusCode, 413);

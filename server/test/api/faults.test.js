@@ -46,16 +46,16 @@ test("writers waiting on one company's lock stall nobody else", async () => {
   }
 });
 
-test('a write that cannot get the lock in time gets 503', async t => {
+test('a write that cannot get the lock in time gets 503', async context => {
   const { firm, engineer } = await createFirmClients(server);
   const lock = await holdCompanyLock(server.databaseUrl, firm.company.id);
-  t.after(lock.release);
+  context.after(lock.release);
   assertUnavailable(
     await engineer.sendRequest(createVanChange(firm, 'use', 1)),
   );
 });
 
-test('a write that times out in the queue never runs', async t => {
+test('a write that times out in the queue never runs', async context => {
   const options = { companyId: 'busy-company', timeoutMs: 1 };
   let finishWrites;
   const finishSignal = new Promise(resolve => {
@@ -64,7 +64,7 @@ test('a write that times out in the queue never runs', async t => {
   const runningWrites = [1, 2].map(() =>
     runInCompanyQueue(server.pool, options, () => finishSignal),
   );
-  const work = t.mock.fn();
+  const work = context.mock.fn();
   await assert.rejects(
     runInCompanyQueue(server.pool, options, work),
     COMPANY_BUSY_ERROR,

@@ -135,11 +135,11 @@ test('changes made between the pages of a full reload are included', async () =>
   await assertClientInSync(pool, firm, firm.manager, manager);
 });
 
-test('no row is skipped under twelve concurrent writers', async t => {
+test('no row is skipped under twelve concurrent writers', async context => {
   const { firm, stores } = await createFirmClients(server);
   // Each pool has its own write queue, as a separate process would.
   const pools = Array.from({ length: 4 }, () => createPool(server.databaseUrl));
-  t.after(() => Promise.all(pools.map(writerPool => writerPool.end())));
+  context.after(() => Promise.all(pools.map(writerPool => writerPool.end())));
   let activeWriterCount = 12;
   const writers = Array.from(
     { length: activeWriterCount },

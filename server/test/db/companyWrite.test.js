@@ -139,10 +139,10 @@ test('a write that ignores a failed statement is not reported as saved', async (
   );
 });
 
-test('concurrent writes from two pools reserve disjoint times', async t => {
+test('concurrent writes from two pools reserve disjoint times', async context => {
   const { company } = await createTestFirm(pool);
   const otherPool = createPool(databaseUrl);
-  t.after(() => otherPool.end());
+  context.after(() => otherPool.end());
   const changeCount = 200;
   const writes = await Promise.all(
     Array.from({ length: 20 }, (_, index) =>

@@ -253,3 +253,12 @@ test('a refused workbook export is a problem, not a file', async () => {
   });
   assert.deepEqual([status, body.field], [422, 'after']);
 });
+
+test('an upload whose database connection is cut gets 503', async () => {
+  const lock = await holdCompanyLock(server.databaseUrl, firm.company.id);
+  const upload = uploadFile('items', NEW_ITEM_CSV);
+  await lock.client.query('SELECT pg_terminate_backend($1)', [
+    await lock.waitForBlockedWriter(),
+  ]);
+  assert.equal((await upload.finally(lock.release)).status, 503);
+});

@@ -23,9 +23,9 @@ after(drop);
 
 const environment = { ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl };
 
-function startProcess(t, overrides) {
+function startProcess(context, overrides) {
   const server = spawnServerProcess({ ...environment, ...overrides });
-  t.after(() => server.child.kill('SIGKILL'));
+  context.after(() => server.child.kill('SIGKILL'));
   return server;
 }
 
@@ -67,34 +67,34 @@ test('PUBLIC_URL may be http on loopback', () => {
   assert.equal(settings.publicUrl, 'http://127.0.0.1:4000');
 });
 
-test('a database that does not answer gets a sentence naming DATABASE_URL', async t => {
+test('a database that does not answer gets a sentence naming DATABASE_URL', async context => {
   const listener = createServer(socket => socket.destroy()).listen(
     0,
     '127.0.0.1',
   );
   await once(listener, 'listening');
-  t.after(() => listener.close());
-  const { exitCode, output } = await startProcess(t, {
+  context.after(() => listener.close());
+  const { exitCode, output } = await startProcess(context, {
     DATABASE_URL: `postgres://user@127.0.0.1:${listener.address().port}/brimful`,
   }).exit;
   assert.equal(exitCode, 1);
   assert.match(output, /PostgreSQL did not answer at DATABASE_URL/);
 });
 
-test('two processes that start together both migrate safely', async t => {
+test('two processes that start together both migrate safely', async context => {
   const database = await createEmptyDatabase();
   const servers = [1, 2].map(() =>
-    startProcess(t, { DATABASE_URL: database.databaseUrl }),
+    startProcess(context, { DATABASE_URL: database.databaseUrl }),
   );
-  t.after(database.drop);
+  context.after(database.drop);
   for (const server of servers) {
     const client = new ApiClient(await server.waitForUrl());
     assert.deepEqual(await client.fetchBody('/health'), { status: 'ok' });
   }
 });
 
-test('SIGTERM lets a running write finish, then exits with 0', async t => {
-  const server = startProcess(t);
+test('SIGTERM lets a running write finish, then exits with 0', async context => {
+  const server = startProcess(context);
   const { firm, engineer } = await createFirmClients({
     url: await server.waitForUrl(),
     pool,
@@ -108,8 +108,8 @@ test('SIGTERM lets a running write finish, then exits with 0', async t => {
   assert.equal((await server.exit).exitCode, 0);
 });
 
-test('the log holds no token, query string or body', async t => {
-  const server = startProcess(t);
+test('the log holds no token, query string or body', async context => {
+  const server = startProcess(context);
   const client = new ApiClient(await server.waitForUrl(), 'secret-token');
   for (const path of [
     '/me?code=secret',

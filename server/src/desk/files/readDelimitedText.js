@@ -44,12 +44,10 @@ function unquotePaddedCell(cell) {
   return PADDED_QUOTED_CELL.exec(cell)?.[1].replaceAll('""', '"') ?? cell;
 }
 
+const PARSER_OPTIONS = { newline: '\n', transform: unquotePaddedCell };
+
 function parseRows(text, delimiter) {
-  const { data, errors } = Papa.parse(text, {
-    delimiter,
-    newline: '\n',
-    transform: unquotePaddedCell,
-  });
+  const { data, errors } = Papa.parse(text, { ...PARSER_OPTIONS, delimiter });
   // A quoted cell that is never closed would absorb the rows after it.
   if (errors.length > 0) {
     throw new ImportRefusal({
@@ -77,8 +75,8 @@ export function readDelimitedText(buffer) {
     delimiter,
     merges: [],
     leadingRows: Papa.parse(text, {
+      ...PARSER_OPTIONS,
       delimiter,
-      newline: '\n',
       preview: HEADING_SEARCH_ROW_COUNT,
       fastMode: false,
     }).data,
