@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
-import { changeLevel } from '../src/index.js';
+import { changeLevel, getCountTotal } from '../src/index.js';
 import { TestFirm, toMondayTime } from './support/TestFirm.js';
 
 let firm;
@@ -113,6 +113,23 @@ test('a total replaces its parts when a third count arrives first', async () => 
     counts.map(count => count.counted),
     [5, 18],
   );
+});
+
+test('independent counts of 10 and a retyped 9 total 19', async () => {
+  const take = await firm.startTake(firm.shop);
+  await firm.saveCount(take, 10, { user: firm.stores });
+  const { id } = await firm.saveCount(take, 8);
+  const line = await firm.saveCount(take, 9, { replaces: id });
+  assert.equal(getCountTotal(line), 19);
+});
+
+test('two counts that each continue the same 10 have no total', async () => {
+  const take = await firm.startTake(firm.shop);
+  const first = await firm.saveCount(take, 10);
+  await firm.saveCount(take, 18, { replaces: first.id, user: firm.stores });
+  const second = await firm.saveCount(take, 11, { replaces: first.id });
+  const line = await firm.saveCount(take, 12, { replaces: second.id });
+  assert.equal(getCountTotal(line), null);
 });
 
 test('an order keeps a delivery made in the same millisecond', async () => {

@@ -35,6 +35,9 @@ async function disableSynchronousCommit({ pool, databaseUrl }) {
 export async function startSimulationServer() {
   const server = await startTestServer();
   await server.pool.query(CREATE_FAULT_TRIGGER_SQL);
+  await server.pool.query(
+    'ALTER TABLE receipts ADD COLUMN insert_index bigserial',
+  );
   await disableSynchronousCommit(server);
   return server;
 }
@@ -134,8 +137,8 @@ export class SimulatedBackend {
 
   async fetchReceiptsById() {
     const { rows } = await this.pool.query(
-      `SELECT id, user_id AS "userId", status, body, version FROM receipts
-       WHERE company_id = $1`,
+      `SELECT id, user_id AS "userId", status, body, insert_index AS "insertIndex"
+       FROM receipts WHERE company_id = $1`,
       [this.companyId],
     );
     return new Map(rows.map(receipt => [receipt.id, receipt]));

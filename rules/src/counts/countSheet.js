@@ -1,4 +1,4 @@
-import { subtractQuantities } from '../quantities.js';
+import { subtractQuantities, sumQuantities } from '../quantities.js';
 import { hasLaterDeskFigure } from '../stock/ledger.js';
 
 export function queryCountLines(stockTakeIdOrIds) {
@@ -38,6 +38,13 @@ export function getVariance(line) {
 /** Whether people counted the line without seeing each other's figures. */
 export function hasCountConflict(line) {
   return line.counts.length > 1;
+}
+
+/** Returns the sum of a line's counts, or null if it could include stock twice. */
+export function getCountTotal({ counts }) {
+  return counts.some(count => count.isOverlapping)
+    ? null
+    : sumQuantities(counts.map(count => count.counted));
 }
 
 /** Whether a desk figure changed the level after the line was counted. */

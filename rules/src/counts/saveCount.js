@@ -31,6 +31,17 @@ function listSurvivingCounts(counts, { replaces }, user) {
   return counts.filter(count => !replacedIds.has(count.id));
 }
 
+/**
+ * Whether a new count may include stock that another on the line also includes:
+ * a count that it replaces had already been replaced, or itself overlapped.
+ */
+function doesCountOverlap(previousCounts, { replaces }) {
+  return [replaces ?? []].flat().some(id => {
+    const replacedCount = previousCounts.find(count => count.id === id);
+    return !replacedCount || replacedCount.isOverlapping;
+  });
+}
+
 /** A figure can be saved later than it was entered, but never dated after `at`. */
 function getEntryTime({ countedAt }, at) {
   return new Date(
@@ -39,15 +50,18 @@ function getEntryTime({ countedAt }, at) {
 }
 
 function buildLine(rows, take, itemId, counts) {
-  const latest = counts[counts.length - 1];
+  const { id, counted, countedBy, countedAt } = counts[counts.length - 1];
   return {
-    ...latest,
+    id,
+    counted,
+    countedBy,
+    countedAt,
     stockTakeId: take.id,
     itemId,
     expected: getQuantityAt(rows, {
       locationId: take.locationId,
       itemId,
-      at: latest.countedAt,
+      at: countedAt,
     }),
     counts,
     outcome: null,
@@ -126,7 +140,15 @@ export const saveCount = {
       const countedAt =
         previousCounts.find(count => count.id === args.sameTimeAs)?.countedAt ??
         getEntryTime(args, at);
-      counts.push({ id, counted, countedBy: user.id, countedAt });
+      const isOverlapping =
+        counts.length > 0 && doesCountOverlap(previousCounts, args);
+      counts.push({
+        id,
+        counted,
+        countedBy: user.id,
+        countedAt,
+        isOverlapping,
+      });
       counts.sort((a, b) => compareTimes(a.countedAt, b.countedAt));
     }
     if (counts.length === 0) {

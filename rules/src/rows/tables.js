@@ -203,7 +203,8 @@ export const TABLES = {
       expected: 'quantity',
       countedBy: 'uuid',
       countedAt: 'time',
-      // [{ id, counted, countedBy, countedAt }]: two or more is a conflict.
+      // [{ id, counted, countedBy, countedAt, isOverlapping }]. Two or more
+      // are a conflict.
       counts: 'json',
       // Set at completion: counted, zeroed, counted_elsewhere or desk_stands.
       outcome: 'text?',

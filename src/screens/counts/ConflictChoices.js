@@ -1,4 +1,4 @@
-import { formatQuantity, sumQuantities } from '@brimful/rules';
+import { formatQuantity, getCountTotal } from '@brimful/rules';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/index.js';
 import { useSave } from '../../store/index.js';
@@ -21,7 +21,7 @@ function CountFigure({ count }) {
 export function ConflictChoices({ line }) {
   const { save, createId, problem } = useSave();
   const { stockTakeId, itemId, counts } = line;
-  const sum = sumQuantities(counts.map(count => count.counted));
+  const total = getCountTotal(line);
   // Counts are oldest first, so of equal figures the latest is offered.
   const countsByFigure = new Map(counts.map(count => [count.counted, count]));
 
@@ -44,13 +44,19 @@ export function ConflictChoices({ line }) {
 
   return (
     <LineChoices
-      question="Counted more than once. Which is right?"
+      question={
+        total === null
+          ? 'Changed on two phones at once. Choose one, then correct it if you need to.'
+          : 'Counted more than once. Which is right?'
+      }
       error={problem?.detail}
       choices={[
         ...Array.from(countsByFigure, ([figure, count]) =>
           createChoice('Use', figure, count),
         ),
-        createChoice('Add to make', sum, counts.at(-1)),
+        ...(total === null
+          ? []
+          : [createChoice('Add to make', total, counts.at(-1))]),
       ]}
     >
       {counts.map(count => (

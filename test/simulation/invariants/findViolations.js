@@ -61,10 +61,9 @@ export async function findViolations(simulation, viewErrors) {
     ...entry,
     receipt: receiptsById.get(entry.id),
   }));
-  // The sort is stable, and one version's changes are from one queue, in order.
   const acceptedEntries = entries
     .filter(isAccepted)
-    .sort((a, b) => a.receipt.version - b.receipt.version);
+    .sort((a, b) => a.receipt.insertIndex - b.receipt.insertIndex);
   const state = {
     simulation,
     viewErrors,
