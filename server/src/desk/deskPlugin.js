@@ -20,7 +20,9 @@ import { runTaskInWorker } from './tasks/runTaskInWorker.js';
 // An import takes a thread, and an export a connection that phones also need.
 const MAX_CONCURRENT_IMPORT_COUNT = 2;
 const MAX_CONCURRENT_EXPORT_COUNT = 3;
-const STALLED_READER_TIMEOUT_MS = 120_000;
+
+// Node allows a socket with a pending write up to twice this.
+const STALLED_READER_TIMEOUT_MS = 60_000;
 
 const INVALID_KEY_PROBLEM = {
   status: 401,
