@@ -6,7 +6,10 @@ CRT-222215 | 22x22x15 | 22 22 15 tee | reducing t 22x22x15mm
 CRT-221515 | 22x15x15 tee
 CRD-2215 | 22x15 reducer | 22 to 15 reducer | 22-15 reducer | 22/15 red
 CSL-15 | slip coupling 15 | 15 slip socket
-SEL-22 | yorkshire elbow 22 | sr elb 22
+SEL-22 | yorkshire elbow 22 | sr elb 22 | yorky elbow 22
+CSE-15 | end feed cap 15
+CST-22 | 22 m&f elbow
+BTR-32 | inch and quarter bottle trap | bottle trap 1 1/4
 STC-1512 | bent tap con 15 1/2
 BEL-15 | comp elbow 15 | compresion elbow 15 | 15mm compression 90
 BCP-22 | 22 comp straight | 22mm compression coupling
@@ -19,7 +22,7 @@ PSE-22 | 22 push-fit end cap | pushfit stopend 22
 PIN-15 | 15mm inserts | pipe stiffener 15
 NIP-114 | 1 1/4 nipple | inch and a quarter nipple
 BSH-3412 | 3/4 x 1/2 bush | ¾x½ bush | bush 3/4 bsp
-ISO-15 | iso valve 15 | 15mm isolation valve | ballofix | service valve 15 | isolater 15
+ISO-15 | iso valve 15 | 15mm isolation valve | ballofix | balofix | ballof | service valve 15 | isolater 15
 LEV-22 | 22 lever valve | fullbore 22
 STP-15 | stop cock 15 | stop tap | stopcok 15
 DCV-15 | nrv 15 | non-return valve 15mm

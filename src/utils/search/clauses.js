@@ -96,6 +96,23 @@ function selectIndexed(names, alternatives) {
   );
 }
 
+/**
+ * Returns the indexes of the tokens in each possible phrase: every short run, and
+ * every size with a word elsewhere, as in "1 1/4 bottle trap" or "trap 1 1/4".
+ */
+function listPhraseIndexes(tokens) {
+  const indexes = tokens.map((_token, index) => index);
+  return indexes.flatMap(start => {
+    const runs = indexes
+      .slice(start, start + MAX_PHRASE_LENGTH)
+      .map(last => indexes.slice(start, last + 1));
+    const wordIndexes = isSize(tokens[start])
+      ? indexes.filter(index => index !== start + 1 && !isSize(tokens[index]))
+      : [];
+    return [...runs, ...wordIndexes.map(wordIndex => [start, wordIndex])];
+  });
+}
+
 /** @returns {Alternative[][]} One clause per token, lowest penalty first. */
 export function buildClauses(names, tokens) {
   const clauses = tokens.map((token, index) =>
@@ -106,15 +123,10 @@ export function buildClauses(names, tokens) {
           ...listSplitAlternatives(names, token.word),
         ],
   );
-  for (let start = 0; start < tokens.length; start++) {
-    const maxEnd = Math.min(start + MAX_PHRASE_LENGTH, tokens.length);
-    for (let end = start + 1; end <= maxEnd; end++) {
-      const alternatives = listPhraseAlternatives(
-        names,
-        tokens.slice(start, end),
-      );
-      clauses.slice(start, end).forEach(clause => clause.push(...alternatives));
-    }
+  for (const indexes of listPhraseIndexes(tokens)) {
+    const phrase = indexes.map(index => tokens[index]);
+    const alternatives = listPhraseAlternatives(names, phrase);
+    indexes.forEach(index => clauses[index].push(...alternatives));
   }
   return clauses.map(clause =>
     selectIndexed(names, clause).sort((a, b) => a.penalty - b.penalty),

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import Fuse from 'fuse.js';
+import { listJoinedPhrases, listSynonyms } from './synonyms.js';
 import { toSingular } from './tokens.js';
 
 const ALPHABET = Array.from('abcdefghijklmnopqrstuvwxyz');
@@ -41,6 +42,17 @@ function listInitialVariants(word) {
   ];
 }
 
+/** The trade's words that no name contains, but whose synonyms find a name. */
+function listTradeWords(names, prefix) {
+  return listJoinedPhrases(prefix).filter(
+    word =>
+      !names.hasTerm(word) &&
+      listSynonyms([word]).some(terms =>
+        terms.every(term => names.hasTerm(term)),
+      ),
+  );
+}
+
 /** Fuse is slow per term, so it gets only the terms that can be near enough. */
 function listCandidates(names, word, maxEditCount) {
   const letters = Array.from(word);
@@ -51,10 +63,11 @@ function listCandidates(names, word, maxEditCount) {
       names.hasTerm(term),
     ),
     ...names.listTermsWithPrefix(word[0]).filter(hasEnoughLetters),
+    ...listTradeWords(names, word[0]).filter(hasEnoughLetters),
   ];
 }
 
-/** Returns the indexed terms that `word` is most likely a misspelling of. */
+/** Returns the terms and trade words that `word` is most likely a misspelling of. */
 export function listCorrections(names, word) {
   if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH) {
     return [];

@@ -9,7 +9,9 @@ straight, connector > coupler, coupling, socket, joiner, straight connector, cpl
 connector, conn
 reducer, reducing, reduced
 adaptor, adapter
+cap > stop end
 stop end, end cap, cap end, blanking cap, blank
+street, m f, male female
 crossover, passover
 wall plate, back plate
 clip, bracket
@@ -37,6 +39,7 @@ stopcock, stop tap, stop valve
 check valve, non return valve, non return, nrv, one way valve
 double check valve, dcv
 drain off cock, drain cock, drain valve, doc
+gas cock, gas tap > gas valve
 float valve, ballcock
 fill valve, inlet valve
 thermostatic radiator valve, thermostatic rad valve, trv
@@ -63,7 +66,7 @@ underfloor heating, ufh
 pump, circulator
 expansion vessel, expansion tank
 immersion heater, immersion element
-emersion > immersion
+emersion, element > immersion
 carbon monoxide, co
 alarm, detector
 flexible, flexi, flexy
@@ -123,8 +126,19 @@ function groupSynonymsByJoinedPhrase() {
 // Built on the first search, to keep it out of the app's launch.
 let synonymsByJoinedPhrase;
 
+function getSynonymsByJoinedPhrase() {
+  synonymsByJoinedPhrase ??= groupSynonymsByJoinedPhrase();
+  return synonymsByJoinedPhrase;
+}
+
 /** Returns the phrases, each an array of terms, that mean the same as `terms`. */
 export function listSynonyms(terms) {
-  synonymsByJoinedPhrase ??= groupSynonymsByJoinedPhrase();
-  return synonymsByJoinedPhrase.get(terms.join('')) ?? [];
+  return getSynonymsByJoinedPhrase().get(terms.join('')) ?? [];
+}
+
+/** Returns the phrases that have synonyms and start with `prefix`, each as one word. */
+export function listJoinedPhrases(prefix) {
+  return Array.from(getSynonymsByJoinedPhrase().keys()).filter(phrase =>
+    phrase.startsWith(prefix),
+  );
 }
