@@ -26,9 +26,10 @@ export function listCoveredItemIds(rows, take) {
 }
 
 export function listUncountedItemIds(rows, take) {
-  return listCoveredItemIds(rows, take).filter(
-    itemId => !rows.get('countLines', { stockTakeId: take.id, itemId }),
+  const countedIds = new Set(
+    rows.select(queryCountLines(take.id)).map(line => line.itemId),
   );
+  return listCoveredItemIds(rows, take).filter(id => !countedIds.has(id));
 }
 
 export function getVariance(line) {

@@ -22,8 +22,11 @@ export class RowOverlay {
 
   select(query) {
     const { table } = query;
-    return this.base
-      .select(query)
+    const baseRows = this.base.select(query);
+    if (!this.upserts.hasRows(table) && !this.deletes.hasRows(table)) {
+      return baseRows;
+    }
+    return baseRows
       .filter(
         row => !this.upserts.get(table, row) && !this.deletes.get(table, row),
       )

@@ -69,6 +69,10 @@ export class RowStore {
       ?.rowsByKey.get(toRowKey(table, keyOrFields));
   }
 
+  hasRows(table) {
+    return this.tablesByName.get(table)?.rowsByKey.size > 0;
+  }
+
   /** Returns a new array of the rows that match a Query, in no set order. */
   select(query) {
     const table = this.tablesByName.get(query.table);

@@ -12,9 +12,12 @@ import { TABLES } from './tables.js';
 /** Returns the string that identifies `row`, which needs only its key fields. */
 export function getRowKey(table, row) {
   const { key } = TABLES[table];
-  return key.length === 1
-    ? row[key[0]]
-    : key.map(field => row[field]).join(':');
+  let rowKey = row[key[0]];
+  // Every read calls this, and map with join is slow without a JIT compiler.
+  for (let index = 1; index < key.length; index += 1) {
+    rowKey = `${rowKey}:${row[key[index]]}`;
+  }
+  return rowKey;
 }
 
 export function toValueSet(valueOrValues) {

@@ -13,11 +13,11 @@ import {
   useIsUnsent,
   useRow,
   useRowReader,
-  useRows,
 } from '../../store/index.js';
 import { selectTakeProgress } from '../../store/selectors/counts.js';
 import { WarningIcon } from '../../theme/icons.js';
 import { formatDateTime } from '../../utils/formatTime.js';
+import { useRowsWhileFocused } from '../shared/useRowsWhileFocused.js';
 import { TakeProgress } from './TakeProgress.js';
 import { TakeStatusTag } from './TakeStatusTag.js';
 import { describeTakeKind } from './countLabels.js';
@@ -34,7 +34,7 @@ function useAuthorPairs(verb, userId, time) {
 }
 
 function OpenTakeDetails({ take }) {
-  const progress = useRows(selectTakeProgress, take);
+  const progress = useRowsWhileFocused(selectTakeProgress, take);
   const pairs = useAuthorPairs('Started', take.startedBy, take.startedAt);
   return (
     <>

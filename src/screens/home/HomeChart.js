@@ -11,7 +11,7 @@ import {
   selectVanUseBars,
 } from '../../store/selectors/homeCharts.js';
 import { toManageSection, toTab, useOpenDestination } from './destinations.js';
-import { useDeferredRows } from './useDeferredRows.js';
+import { useDeferredRows } from '../shared/useRowsWhileFocused.js';
 
 const CHARTS_BY_ROLE = {
   engineer: {

@@ -5,7 +5,7 @@ import { ChevronRightIcon } from '../../theme/icons.js';
 import { colors } from '../../theme/tokens.js';
 import { formatCount } from '../../utils/formatText.js';
 import { useOpenDestination } from './destinations.js';
-import { useDeferredRows } from './useDeferredRows.js';
+import { useDeferredRows } from '../shared/useRowsWhileFocused.js';
 
 const MAX_SHOWN_COUNT = 3;
 

@@ -21,7 +21,7 @@ import {
 import { formatClockTime } from '../../utils/formatTime.js';
 import { summarizeSync } from '../more/syncSummary.js';
 import { toManageSection, toTab, useOpenDestination } from './destinations.js';
-import { useDeferredRows } from './useDeferredRows.js';
+import { useDeferredRows } from '../shared/useRowsWhileFocused.js';
 
 function LinkedStatusCard({ destination, ...cardProps }) {
   const openDestination = useOpenDestination();

@@ -6,7 +6,7 @@ import { CalendarIcon } from '../../theme/icons.js';
 import { formatCount } from '../../utils/formatText.js';
 import { formatDate } from '../../utils/formatTime.js';
 import { toManageSection, toTab, useOpenDestination } from './destinations.js';
-import { useDeferredRows } from './useDeferredRows.js';
+import { useDeferredRows } from '../shared/useRowsWhileFocused.js';
 
 export function TestsDueCard() {
   const user = useCurrentUser();

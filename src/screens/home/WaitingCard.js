@@ -3,7 +3,7 @@ import { useToday } from '../../store/index.js';
 import { selectWaitingCounts } from '../../store/selectors/manage.js';
 import { FlagIcon, ReorderIcon, VanIcon } from '../../theme/icons.js';
 import { toManageSection, useOpenDestination } from './destinations.js';
-import { useDeferredRows } from './useDeferredRows.js';
+import { useDeferredRows } from '../shared/useRowsWhileFocused.js';
 
 const ROWS = [
   {
