@@ -1,15 +1,18 @@
 import { createItemSearch } from '../utils/search/itemSearch.js';
-import { sortByName } from '../utils/search/sortByName.js';
+import { createNameSorter } from '../utils/search/sortByName.js';
 import { createToolSearch } from '../utils/search/toolSearch.js';
+
+const SLICE_DURATION_MS = 8;
 
 const searchesByEngine = new WeakMap();
 
 /** One workspace's search indexes. Each is brought up to date when it is read. */
 class WorkspaceSearch {
   itemIndex = createItemSearch();
+  subsetIndex = createItemSearch();
   toolIndex = createToolSearch();
   indexedRevisions = {};
-  sortedItems = null;
+  listFirstActiveItems = null;
 
   constructor(engine) {
     this.engine = engine;
@@ -18,12 +21,19 @@ class WorkspaceSearch {
   getItemIndex() {
     this.readIfChanged('items', items => {
       this.itemIndex.setRecords(items);
-      this.sortedItems = null;
+      this.listFirstActiveItems = createNameSorter(
+        items.filter(item => item.active),
+      );
     });
-    this.readIfChanged('itemBarcodes', links =>
-      this.itemIndex.setLinkedBarcodes(links),
-    );
+    this.readLinkedBarcodes();
     return this.itemIndex;
+  }
+
+  /** Returns an index of `items` alone. The next call replaces its records. */
+  getSubsetIndex(items) {
+    this.subsetIndex.setRecords(items);
+    this.readLinkedBarcodes();
+    return this.subsetIndex;
   }
 
   getToolIndex() {
@@ -31,11 +41,10 @@ class WorkspaceSearch {
     return this.toolIndex;
   }
 
-  /** Returns every active item, ordered by name. */
-  listActiveItems() {
-    const { records } = this.getItemIndex();
-    this.sortedItems ??= sortByName(records.filter(item => item?.active));
-    return this.sortedItems;
+  /** Returns the first `limit` active items, ordered by name. */
+  listActiveItems(limit) {
+    this.getItemIndex();
+    return this.listFirstActiveItems(limit);
   }
 
   /** Builds and maintains the item index in the background. Returns a function that stops it. */
@@ -43,11 +52,14 @@ class WorkspaceSearch {
     const { clock, store, decodeNextChunk } = this.engine;
     let cancelTimer;
     const runSlice = () => {
-      if (decodeNextChunk('items')) {
-        cancelTimer = clock.setTimer(runSlice, 0);
-      } else {
-        this.getItemIndex();
+      const deadlineMs = clock.getMonotonicTime() + SLICE_DURATION_MS;
+      while (decodeNextChunk('items')) {
+        if (clock.getMonotonicTime() >= deadlineMs) {
+          cancelTimer = clock.setTimer(runSlice, 0);
+          return;
+        }
       }
+      this.getItemIndex();
     };
     cancelTimer = clock.setTimer(runSlice, delayMs);
     const unsubscribe = store.subscribe((state, previousState) => {
@@ -60,8 +72,16 @@ class WorkspaceSearch {
       unsubscribe();
       cancelTimer();
       this.itemIndex.dispose();
+      this.subsetIndex.dispose();
       this.toolIndex.dispose();
     };
+  }
+
+  readLinkedBarcodes() {
+    this.readIfChanged('itemBarcodes', links => {
+      this.itemIndex.setLinkedBarcodes(links);
+      this.subsetIndex.setLinkedBarcodes(links);
+    });
   }
 
   readIfChanged(table, onRows) {

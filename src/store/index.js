@@ -19,6 +19,7 @@ export { useSave } from './useSave.js';
 export {
   useItemList,
   useItemSearch,
+  useItemSubsetSearch,
   useSearchIndexing,
   useToolSearch,
 } from './useSearch.js';

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { sortByName } from '../utils/search/sortByName.js';
 import { getWorkspaceSearch } from './WorkspaceSearch.js';
 import { useEngine } from './WorkspaceProvider.js';
@@ -6,6 +6,7 @@ import { useRows } from './useRows.js';
 
 // Leaves the first screen time to paint.
 const INDEXING_DELAY_MS = 500;
+const PAGE_LENGTH = 100;
 
 const isActive = item => item.active;
 
@@ -30,17 +31,30 @@ function selectToolResults(rows, search, text) {
   return search.getToolIndex().search(text, { limit: Infinity });
 }
 
-function selectItemList(rows, search, text, ids) {
-  if (text.trim() !== '') {
-    return selectItemResults(rows, search, text, ids);
+function selectItemsByIds(rows, ids) {
+  return Array.from(ids, id => rows.get('items', id)).filter(Boolean);
+}
+
+function selectSubsetResults(rows, search, text, ids) {
+  if (text.trim() === '') {
+    return [];
   }
-  if (ids) {
-    return sortByName(
-      Array.from(ids, id => rows.get('items', id)).filter(Boolean),
-    );
+  trackTables(rows, ['itemBarcodes']);
+  return search
+    .getSubsetIndex(selectItemsByIds(rows, ids))
+    .search(text, { limit: Infinity });
+}
+
+function selectItemList(rows, search, text, ids, limit) {
+  if (text.trim() !== '') {
+    return ids
+      ? selectSubsetResults(rows, search, text, ids)
+      : selectItemResults(rows, search, text);
   }
   trackTables(rows, ['items']);
-  return search.listActiveItems();
+  return ids
+    ? sortByName(selectItemsByIds(rows, ids))
+    : search.listActiveItems(limit);
 }
 
 function useWorkspaceSearch() {
@@ -62,9 +76,23 @@ export function useItemSearch(text, { ids, limit } = {}) {
   return useRows(selectItemResults, useWorkspaceSearch(), text, ids, limit);
 }
 
-/** As useItemSearch, but blank text lists all of the items by name. */
+/**
+ * As useItemSearch with `ids`, for a few hundred items such as a van's. It
+ * indexes only those, so it never waits for the whole catalogue to be indexed.
+ */
+export function useItemSubsetSearch(text, ids) {
+  return useRows(selectSubsetResults, useWorkspaceSearch(), text, ids);
+}
+
+/**
+ * Returns `{ items, loadMore }`: the matches for `text` in the catalogue or
+ * among `ids`, or for blank text the items by name. Call `loadMore` at the end
+ * of the list.
+ */
 export function useItemList(text, { ids } = {}) {
-  return useRows(selectItemList, useWorkspaceSearch(), text, ids);
+  const [limit, setLimit] = useState(PAGE_LENGTH);
+  const items = useRows(selectItemList, useWorkspaceSearch(), text, ids, limit);
+  return { items, loadMore: () => setLimit(items.length + PAGE_LENGTH) };
 }
 
 /** Returns every tool that matches `text`, best first; none for blank text. */

@@ -6,13 +6,17 @@ import {
   describeMovement,
   indexCauseReasons,
 } from '../../src/screens/catalogue/describeMovement.js';
+import { generateCatalogue } from '../../bench/generateCatalogue.js';
 import { getWorkspaceSearch } from '../../src/store/WorkspaceSearch.js';
 import {
   selectItemLevels,
   selectLevelSummary,
   selectMovementContext,
 } from '../../src/store/selectors/catalogue.js';
-import { sortByName } from '../../src/utils/search/sortByName.js';
+import {
+  createNameSorter,
+  sortByName,
+} from '../../src/utils/search/sortByName.js';
 import { SyncScenario } from '../support/SyncScenario.js';
 
 let firm;
@@ -105,7 +109,35 @@ test('sortByName orders sizes as numbers and ignores case', () => {
   );
 });
 
+test('each page of a lazily sorted list starts the fully sorted list', () => {
+  const items = generateCatalogue({ itemCount: 1000, seed: 1 });
+  const listFirst = createNameSorter(items);
+  for (const count of [1, 100, 500, 2000]) {
+    assert.deepEqual(listFirst(count), sortByName(items).slice(0, count));
+  }
+});
+
 describe('the workspace’s search', () => {
+  test('a subset index holds only the latest subset', async () => {
+    const scenario = new SyncScenario();
+    const { engine } = await scenario.launchPhone();
+    const { item } = scenario.firm;
+    const searchSubset = items =>
+      getWorkspaceSearch(engine).getSubsetIndex(items).search(item.sku);
+    assert.deepEqual(searchSubset([item]), [item]);
+    assert.deepEqual(searchSubset([]), []);
+  });
+
+  test('a subset index finds an item by its linked barcode', async () => {
+    const scenario = new SyncScenario();
+    const { item } = scenario.firm;
+    const link = { barcode: 'BOX-OF-TEN', itemId: item.id, packSize: 10 };
+    scenario.server.writeDiff({ upserts: { itemBarcodes: [link] } });
+    const { engine } = await scenario.launchPhone();
+    const index = getWorkspaceSearch(engine).getSubsetIndex([item]);
+    assert.deepEqual(index.search(link.barcode), [item]);
+  });
+
   test('a pull that renames an item changes what finds it', async () => {
     const scenario = new SyncScenario();
     const { engine } = await scenario.launchPhone();
@@ -123,7 +155,7 @@ describe('the workspace’s search', () => {
     const item = { ...scenario.firm.item, active: false };
     const isListed = () =>
       getWorkspaceSearch(engine)
-        .listActiveItems()
+        .listActiveItems(Infinity)
         .some(({ id }) => id === item.id);
     assert.equal(isListed(), true);
     scenario.server.writeDiff({ upserts: { items: [item] } });

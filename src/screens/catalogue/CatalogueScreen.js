@@ -34,7 +34,7 @@ const ItemCard = memo(function ItemCard({ item, vanId, onOpen }) {
 export function CatalogueScreen({ navigation }) {
   const [text, setText] = useState('');
   const query = useDeferredValue(text).trim();
-  const items = useItemList(query);
+  const { items, loadMore } = useItemList(query);
   const vanId = useCurrentVan()?.id;
   const listRef = useScrollReset(query);
   const isTruncated = query !== '' && items.length === DEFAULT_RESULT_LIMIT;
@@ -61,6 +61,7 @@ export function CatalogueScreen({ navigation }) {
         ref={listRef}
         data={items}
         renderItem={renderItem}
+        onEndReached={loadMore}
         header={items.length > 0 && <LevelFreshness />}
         footer={
           isTruncated && (

@@ -17,7 +17,7 @@ const NO_ITEMS = {
 
 /** The items that match `text`, as rows to choose from. */
 export function ItemOptionList({ text, ids, getDetail, onSelect }) {
-  const items = useItemList(text, { ids });
+  const { items, loadMore } = useItemList(text, { ids });
   const listRef = useScrollReset(text);
 
   function renderItem({ item }) {
@@ -37,6 +37,7 @@ export function ItemOptionList({ text, ids, getDetail, onSelect }) {
       ref={listRef}
       data={items}
       renderItem={renderItem}
+      onEndReached={loadMore}
       empty={text.trim() === '' ? NO_ITEMS : NO_MATCHING_ITEMS}
     />
   );

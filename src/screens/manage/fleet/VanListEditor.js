@@ -61,7 +61,7 @@ export function VanListEditor({ van }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [itemToEdit, setItemToEdit] = useState(null);
   const itemIds = useRows(selectVanListItemIds, van.id);
-  const items = useItemList(searchText, { ids: itemIds });
+  const { items } = useItemList(searchText, { ids: itemIds });
   const isListed = item => itemIds.includes(item.id);
 
   function handleScanItem({ item }) {

@@ -6,7 +6,7 @@ import {
   List,
   Toolbar,
 } from '../../../components/index.js';
-import { useItemSearch, useRows } from '../../../store/index.js';
+import { useItemSubsetSearch, useRows } from '../../../store/index.js';
 import { selectBoxLines } from '../../../store/selectors/vans.js';
 import { SearchIcon, SuccessIcon } from '../../../theme/icons.js';
 import { ItemSearchField } from '../../shared/ItemSearchField.js';
@@ -61,7 +61,9 @@ function useMatchingLines(lines, searchText) {
     [lines],
   );
   const ids = useMemo(() => Array.from(linesById.keys()), [linesById]);
-  return useItemSearch(searchText, { ids }).map(item => linesById.get(item.id));
+  return useItemSubsetSearch(searchText, ids).map(item =>
+    linesById.get(item.id),
+  );
 }
 
 export function BoxSection({ van }) {
