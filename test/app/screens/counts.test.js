@@ -189,6 +189,16 @@ test.each([
   expect(firm.getLine(take).counts).toMatchObject([{ counted }]);
 });
 
+test('counts that continue the same figure are not offered as a total', async () => {
+  const take = await firm.startTake(firm.shop);
+  const { id: replaces } = await firm.saveCount(take, 10);
+  await firm.saveCount(take, 18, { replaces, user: firm.stores });
+  await firm.saveCount(take, 11, { replaces });
+  await renderSheet();
+  expect(screen.getByText('Use 18')).toBeTruthy();
+  expect(screen.queryByText('Add to make 29')).toBeNull();
+});
+
 test('a conflict is settled in the review, at the chosen count’s time', async () => {
   const take = await firm.startTake(firm.shop);
   const { countedAt } = await firm.saveCount(take, 10, { user: firm.stores });
