@@ -53,5 +53,6 @@ export {
   ModalCoveredContext,
 } from './contexts.js';
 export { useAnnouncement } from './useAnnouncement.js';
+export { useIsKeyboardVisible } from './useIsKeyboardVisible.js';
 export { useLayoutSize } from './useLayoutSize.js';
 export { useRefreshControl } from './useRefreshControl.js';

@@ -11,7 +11,7 @@ import { TAKE_KIND_LABELS, getTakeNoun } from './countLabels.js';
 const MAX_NAMED_ITEM_COUNT = 3;
 const KIND_MESSAGES = {
   full: 'The counts set the stock levels, and can’t be changed afterwards.',
-  spot: 'The counts set the levels of those items only, and can’t be changed afterwards.',
+  spot: 'Only the items counted get a new level. The counts can’t be changed afterwards.',
 };
 
 function listItemNames(items) {
@@ -37,6 +37,7 @@ export function CompleteTakeDialog({ take, onClose }) {
   const uncountedIds = useRows(listUncountedItemIds, take);
   const recountIds = useRows(selectRecountItemIds, take);
   const { save, isSaving, problem } = useSave();
+  const hasUncountedItems = uncountedIds.length > 0;
 
   async function completeTake() {
     const { isSaved } = await save('completeStockTake', {
@@ -54,14 +55,19 @@ export function CompleteTakeDialog({ take, onClose }) {
       title={`Complete this ${getTakeNoun(take)}?`}
       message={KIND_MESSAGES[take.kind]}
       error={problem?.detail}
-      confirm={{ label: 'Complete', busy: isSaving, onPress: completeTake }}
+      confirm={{
+        label: 'Complete',
+        variant: hasUncountedItems ? 'destructive' : 'primary',
+        busy: isSaving,
+        onPress: completeTake,
+      }}
       onClose={onClose}
     >
-      {uncountedIds.length > 0 && <UncountedNotice itemIds={uncountedIds} />}
+      {hasUncountedItems && <UncountedNotice itemIds={uncountedIds} />}
       {recountIds.length > 0 && (
         <Notice
           title={`${formatCount(recountIds.length, 'item')} not recounted`}
-          message="Where the desk changed a level after the count, the desk’s figure stands."
+          message="Where the desk system changed a level after the count, the desk’s figure stands."
         />
       )}
     </Dialog>

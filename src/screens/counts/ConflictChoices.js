@@ -47,7 +47,7 @@ export function ConflictChoices({ line }) {
       question={
         total === null
           ? 'Changed on two phones at once. Choose one, then correct it if you need to.'
-          : 'Counted more than once. Which is right?'
+          : 'Counted twice. Use one figure, or add them if they were in different places.'
       }
       error={problem?.detail}
       choices={[

@@ -31,7 +31,7 @@ const SECTION_HEADINGS = [
   {
     id: 'recounts',
     title: 'Recount',
-    hint: 'The desk changed these after they were counted. Without a recount, its figure stands.',
+    hint: 'The desk system changed these after they were counted. Tap one to count it again, or the desk’s figure stands.',
   },
   {
     id: 'variances',
@@ -41,7 +41,7 @@ const SECTION_HEADINGS = [
   {
     id: 'uncounted',
     title: 'Uncounted',
-    hint: 'These levels become 0 when you complete.',
+    hint: 'Tap an item to count it. Any that are left become 0.',
   },
 ];
 const NO_VARIANCES = {

@@ -1,6 +1,6 @@
 import { formatQuantity, getVariance, hasCountConflict } from '@brimful/rules';
-import { memo, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { StepperRow, Tag, Text, UnsentMark } from '../../components/index.js';
 import {
   isAwaitingChoice,
@@ -16,15 +16,16 @@ import {
   selectSheetLine,
 } from '../../store/selectors/counts.js';
 import { spacing } from '../../theme/tokens.js';
+import { formatSignedQuantity } from '../../utils/formatText.js';
 import { ConflictChoices } from './ConflictChoices.js';
 import { LineChoices } from './LineChoices.js';
 import { RecountChoices } from './RecountChoices.js';
-import { formatVariance, getVarianceTone } from './countLabels.js';
+import { getVarianceTone } from './countLabels.js';
 import { useCountAuthor } from './useCountAuthor.js';
 
 const OUTCOME_LABELS = {
   zeroed: 'Not counted, saved as 0',
-  counted_elsewhere: 'Counted in another take, which stands',
+  counted_elsewhere: 'Counted in another stock take',
   desk_stands: 'The desk’s later figure stands',
 };
 
@@ -58,7 +59,7 @@ function LineQuestion({ editor, item, edit, line, isRecountNeeded }) {
   return (
     isRecountNeeded && (
       <LineChoices
-        question="The desk changed this level after it was counted. Count it again, or the desk’s figure stands."
+        question="The desk system changed this level after it was counted. Count it again, or the desk’s figure stands."
         choices={[
           {
             label: `Still ${formatQuantity(line.counted)}`,
@@ -70,13 +71,17 @@ function LineQuestion({ editor, item, edit, line, isRecountNeeded }) {
   );
 }
 
-/** One item of the sheet. It subscribes to its own line, so no other row redraws. */
+/**
+ * One item of the sheet. It subscribes to its own line, so no other row redraws.
+ * The Enter key calls `onNext(item)` if it is given, and otherwise `onDone()`.
+ */
 export const CountRow = memo(function CountRow({
   take,
   item,
-  inputRef,
   highlighted,
-  onSubmit,
+  registerInput,
+  onNext,
+  onDone,
 }) {
   const itemId = item.id;
   const editor = useCountEditor(take.id);
@@ -100,6 +105,26 @@ export const CountRow = memo(function CountRow({
     [editor, itemId],
   );
 
+  const inputRef = useCallback(
+    input => registerInput(itemId, input),
+    [registerInput, itemId],
+  );
+
+  /** An error keeps the focus, and a question needs the keyboard out of its way. */
+  function handleSubmit() {
+    const currentEdit = editor.getShownEdit(itemId);
+    if (editor.parseText(itemId, currentEdit.text).error) {
+      return;
+    }
+    if (isAwaitingChoice(currentEdit)) {
+      Keyboard.dismiss();
+    } else if (onNext) {
+      onNext(item);
+    } else {
+      onDone();
+    }
+  }
+
   return (
     <StepperRow
       ref={inputRef}
@@ -120,7 +145,9 @@ export const CountRow = memo(function CountRow({
       onChangeText={text => editor.typeText(itemId, text)}
       onStep={quantity => editor.adjustQuantity(itemId, quantity)}
       onBlur={() => editor.blurLine(itemId)}
-      onSubmit={onSubmit}
+      enterKeyHint={onNext ? 'next' : 'done'}
+      submitBehavior="submit"
+      onSubmit={handleSubmit}
       footer={
         <>
           {line ? (
@@ -144,7 +171,7 @@ export const CountRow = memo(function CountRow({
     >
       {showsVariance && line && hasVariance(line) && (
         <Text variant="label" tone={getVarianceTone(getVariance(line))}>
-          {`Variance ${formatVariance(getVariance(line))}`}
+          {`Variance ${formatSignedQuantity(getVariance(line))}`}
         </Text>
       )}
     </StepperRow>

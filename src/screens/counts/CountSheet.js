@@ -6,6 +6,7 @@ import {
   Screen,
   SegmentedSwitch,
   Toolbar,
+  useIsKeyboardVisible,
 } from '../../components/index.js';
 import {
   useCountEditor,
@@ -22,6 +23,7 @@ import { CompleteTakeDialog } from './CompleteTakeDialog.js';
 import { DiscardTakeDialog } from './DiscardTakeDialog.js';
 import { LastScan } from './LastScan.js';
 import { SheetFilters } from './SheetFilters.js';
+import { SheetFooter } from './SheetFooter.js';
 import { SheetList } from './SheetList.js';
 import { SheetSummary } from './SheetSummary.js';
 import { UnsavedCountsNotice } from './UnsavedCountsNotice.js';
@@ -43,6 +45,7 @@ export function CountSheet({ take }) {
   const sheet = useSheetItems(take);
   const focus = useSheetFocus();
   const scanner = useScanner();
+  const isTyping = useIsKeyboardVisible();
   const [mode, setMode] = useState('lines');
   const [dialog, setDialog] = useState(null);
 
@@ -55,7 +58,7 @@ export function CountSheet({ take }) {
   function jumpToItem(item, scanSource) {
     sheet.pinItem(item);
     if (isOpen) {
-      focus.focusPinnedInput(scanSource);
+      focus.scheduleFocus(item.id, scanSource);
     }
   }
 
@@ -118,21 +121,24 @@ export function CountSheet({ take }) {
     }
   }
 
+  const titleAction = isTyping
+    ? { label: 'Done', onPress: () => Keyboard.dismiss() }
+    : { label: 'Add item', onPress: () => setDialog('add') };
   const lastScan = <LastScan editor={editor} scanCounter={scanCounter} />;
   return (
     <Screen
       title={location.name}
       scroll={false}
       onBack={navigation.goBack}
-      action={isOpen && { label: 'Add item', onPress: () => setDialog('add') }}
+      action={isOpen && titleAction}
       footer={
         isOpen && (
-          <Footer
-            secondary={{ label: 'Review', onPress: handleReview }}
-            primary={{ label: 'Complete', onPress: handleComplete }}
-          >
-            {isScanMode && !scanner.isOpen && lastScan}
-          </Footer>
+          <SheetFooter
+            isTyping={isTyping}
+            lastScan={isScanMode && !scanner.isOpen && lastScan}
+            onReview={handleReview}
+            onComplete={handleComplete}
+          />
         )
       }
     >

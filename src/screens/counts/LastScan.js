@@ -1,4 +1,8 @@
-import { formatQuantity, hasCountConflict } from '@brimful/rules';
+import {
+  describeItemQuantity,
+  formatQuantity,
+  hasCountConflict,
+} from '@brimful/rules';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -13,7 +17,7 @@ import { sizes, spacing } from '../../theme/tokens.js';
 /** What the latest scan added, with Undo. */
 export function LastScan({ editor, scanCounter }) {
   const { scan, line, error, undoScan } = useLastScan(editor, scanCounter);
-  const total = scan && formatQuantity(scan.total, scan.item.unit);
+  const total = scan && `Total ${formatQuantity(scan.total)}`;
   useAnnouncement(scan && `${scan.item.name}, ${total}`);
 
   return (
@@ -23,14 +27,9 @@ export function LastScan({ editor, scanCounter }) {
         {scan ? (
           <View style={styles.details}>
             <Text variant="label" numberOfLines={2}>
-              {scan.item.name}
+              {`Added ${describeItemQuantity(scan.item, scan.packSize)}`}
             </Text>
-            <Text variant="title">
-              {total}
-              <Text variant="label" tone="success">
-                {`  +${formatQuantity(scan.packSize)}`}
-              </Text>
-            </Text>
+            <Text variant="title">{total}</Text>
           </View>
         ) : (
           <Text muted style={styles.details}>

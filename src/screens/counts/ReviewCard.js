@@ -3,8 +3,9 @@ import { memo } from 'react';
 import { Card, CardHeader, LabelledValues } from '../../components/index.js';
 import { useRows } from '../../store/index.js';
 import { selectSheetLine } from '../../store/selectors/counts.js';
+import { formatSignedQuantity } from '../../utils/formatText.js';
 import { ConflictChoices } from './ConflictChoices.js';
-import { formatVariance, getVarianceTone } from './countLabels.js';
+import { getVarianceTone } from './countLabels.js';
 
 function listCountPairs(line) {
   if (!line) {
@@ -15,7 +16,7 @@ function listCountPairs(line) {
     { label: 'Counted', value: formatQuantity(line.counted) },
     {
       label: 'Variance',
-      value: formatVariance(variance),
+      value: formatSignedQuantity(variance),
       tone: getVarianceTone(variance),
     },
   ];
@@ -35,13 +36,18 @@ export const ReviewCard = memo(function ReviewCard({ take, item, onRecount }) {
       </Card>
     );
   }
+  // An uncounted item of a blind take still has to be counted blind.
+  const showsExpected = Boolean(line) || !take.blind;
   return (
     <Card onPress={() => onRecount(item)}>
       <CardHeader title={item.name} subtitle={`${item.sku} · ${item.unit}`} />
       <LabelledValues
         columns={3}
         pairs={[
-          { label: 'Expected', value: formatQuantity(expected) },
+          showsExpected && {
+            label: 'Expected',
+            value: formatQuantity(expected),
+          },
           ...listCountPairs(line),
         ]}
       />

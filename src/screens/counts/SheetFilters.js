@@ -16,7 +16,6 @@ function listPermanentFilters(take) {
   return take.kind === 'full' ? ['uncounted'] : [];
 }
 
-/** Calls `onChange(filter, itemIds)`. */
 export function SheetFilters({ take, coveredIds, value, onChange }) {
   const itemIdsByFilter = useRows(selectItemIdsByFilter, take, coveredIds);
   const filters = [
@@ -32,7 +31,7 @@ export function SheetFilters({ take, coveredIds, value, onChange }) {
     <FilterChips
       label="Show"
       value={value}
-      onChange={filter => onChange(filter, itemIdsByFilter[filter])}
+      onChange={onChange}
       options={[
         { value: 'all', label: 'All' },
         ...filters.map(filter => ({

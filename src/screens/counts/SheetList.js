@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { List, Notice, StepperRowHeader } from '../../components/index.js';
 import { spacing } from '../../theme/tokens.js';
 import { CountRow } from './CountRow.js';
@@ -13,7 +13,7 @@ const INITIAL_ROW_COUNT = 6;
 export function SheetList({ take, sheet, focus, header }) {
   const { items, view } = sheet;
   const { pinnedItem } = view;
-  const { pinnedInputRef, restoreSearchFocus } = focus;
+  const { registerInput, focusInput, prepareNextScan } = focus;
   const listRef = useRef(null);
   const headerHeightRef = useRef(0);
 
@@ -26,20 +26,37 @@ export function SheetList({ take, sheet, focus, header }) {
     headerHeightRef.current = event.nativeEvent.layout.height;
   }
 
+  // Read through a ref, so that pinning one row does not redraw the others.
+  const itemsRef = useRef(items);
+  useEffect(() => {
+    itemsRef.current = items;
+  }, [items]);
+  const focusNextRow = useCallback(
+    item => {
+      const index = itemsRef.current.indexOf(item) + 1;
+      focusInput(itemsRef.current[index].id);
+      listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
+    },
+    [focusInput],
+  );
+
+  const lastItem = items.at(-1);
   const renderRow = useCallback(
-    ({ item }) =>
-      item === pinnedItem ? (
+    ({ item }) => {
+      const isPinned = item === pinnedItem;
+      const hasNextRow = !isPinned && item !== lastItem;
+      return (
         <CountRow
-          highlighted
           take={take}
           item={item}
-          inputRef={pinnedInputRef}
-          onSubmit={restoreSearchFocus}
+          highlighted={isPinned}
+          registerInput={registerInput}
+          onNext={hasNextRow ? focusNextRow : undefined}
+          onDone={isPinned ? prepareNextScan : Keyboard.dismiss}
         />
-      ) : (
-        <CountRow take={take} item={item} />
-      ),
-    [take, pinnedItem, pinnedInputRef, restoreSearchFocus],
+      );
+    },
+    [take, lastItem, pinnedItem, registerInput, focusNextRow, prepareNextScan],
   );
 
   const hasItems = items.length > 0;
@@ -52,6 +69,7 @@ export function SheetList({ take, sheet, focus, header }) {
       renderItem={renderRow}
       windowSize={WINDOW_SIZE}
       initialNumToRender={INITIAL_ROW_COUNT}
+      onScrollToIndexFailed={Keyboard.dismiss}
       empty={getSheetEmptyState(take, sheet)}
       header={
         <>

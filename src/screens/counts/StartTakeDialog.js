@@ -8,10 +8,11 @@ import {
   SwitchRow,
 } from '../../components/index.js';
 import { usePreference, useRow, useRows, useSave } from '../../store/index.js';
+import { selectOpenTakes } from '../../store/selectors/counts.js';
 import {
-  selectCountLocations,
-  selectOpenTakes,
-} from '../../store/selectors/counts.js';
+  LOCATION_KIND_LABELS,
+  selectActiveLocations,
+} from '../../store/selectors/locations.js';
 import { spacing } from '../../theme/tokens.js';
 import { describeProgress } from './TakeProgress.js';
 import { getTakeNoun } from './countLabels.js';
@@ -20,7 +21,15 @@ const KIND_DESCRIPTIONS = {
   full: 'Count everything at one location.',
   spot: 'Count a few items. The rest stay as they are.',
 };
-const LOCATION_KIND_LABELS = { shop: 'Shop', yard: 'Yard', van: 'Van' };
+
+function toLocationOption({ id, name, kind }) {
+  const kindLabel = LOCATION_KIND_LABELS[kind];
+  return {
+    value: id,
+    label: name,
+    detail: kindLabel === name ? null : kindLabel,
+  };
+}
 
 function OpenTakeNotice({ summary, action }) {
   const { take } = summary;
@@ -35,7 +44,7 @@ function OpenTakeNotice({ summary, action }) {
 }
 
 export function StartTakeDialog({ kind, onOpenTake, onClose }) {
-  const locations = useRows(selectCountLocations);
+  const locations = useRows(selectActiveLocations);
   const [chosenLocationId, setLocationId] = usePreference('countLocationId');
   const [blind, setBlind] = useState(false);
   const [isChoosingLocation, setIsChoosingLocation] = useState(false);
@@ -89,11 +98,7 @@ export function StartTakeDialog({ kind, onOpenTake, onClose }) {
           visible={isChoosingLocation}
           title="Location"
           emptyMessage="No locations are set up yet. Ask your office to add them."
-          options={locations.map(option => ({
-            value: option.id,
-            label: option.name,
-            detail: LOCATION_KIND_LABELS[option.kind],
-          }))}
+          options={locations.map(toLocationOption)}
           value={location?.id}
           onSelect={selectLocation}
           onClose={() => setIsChoosingLocation(false)}
@@ -106,12 +111,6 @@ export function StartTakeDialog({ kind, onOpenTake, onClose }) {
         error={fieldErrors.locationId}
         onPress={() => setIsChoosingLocation(true)}
       />
-      {offeredTake && (
-        <OpenTakeNotice
-          summary={offeredTake}
-          action={sameKindTake ? startAction : joinAction}
-        />
-      )}
       <View style={styles.fullWidthRow}>
         <SwitchRow
           title="Blind count"
@@ -120,6 +119,12 @@ export function StartTakeDialog({ kind, onOpenTake, onClose }) {
           onValueChange={setBlind}
         />
       </View>
+      {offeredTake && (
+        <OpenTakeNotice
+          summary={offeredTake}
+          action={sameKindTake ? startAction : joinAction}
+        />
+      )}
     </Dialog>
   );
 }

@@ -28,8 +28,8 @@ function useAuthorPairs(verb, userId, time) {
   const getNow = useGetNow();
   const { displayName } = useRow('users', userId);
   return [
-    { label: verb, value: formatDateTime(time, timeZone, getNow()) },
-    { label: 'By', value: displayName },
+    { label: `${verb} by`, value: displayName },
+    { label: 'When', value: formatDateTime(time, timeZone, getNow()) },
   ];
 }
 
@@ -58,7 +58,7 @@ export function CompletedTakeDetails({ take }) {
     () => selectTakeProgress(rows, take),
     [rows, take],
   );
-  const pairs = useAuthorPairs('Finished', take.completedBy, take.completedAt);
+  const pairs = useAuthorPairs('Completed', take.completedBy, take.completedAt);
   return (
     <LabelledValues
       pairs={[

@@ -1,41 +1,52 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 // A field cannot take the focus until the scanner or picker has been dismissed.
 const FOCUS_DELAY_MS = 200;
 
-/** Moves the focus between the search field and the pinned row's quantity field. */
+/** Moves the focus among the search field and the rows' quantity fields. */
 export function useSheetFocus() {
   const searchInputRef = useRef(null);
-  const pinnedInputRef = useRef(null);
-  const returnsToSearchRef = useRef(false);
-  const [requestCount, setRequestCount] = useState(0);
+  const [inputsByItemId] = useState(() => new Map());
+  const [request, setRequest] = useState(null);
+
+  const registerInput = useCallback(
+    (itemId, input) => {
+      if (input) {
+        inputsByItemId.set(itemId, input);
+      } else {
+        inputsByItemId.delete(itemId);
+      }
+    },
+    [inputsByItemId],
+  );
+  const focusInput = useCallback(
+    itemId => inputsByItemId.get(itemId)?.focus(),
+    [inputsByItemId],
+  );
 
   useEffect(() => {
-    if (requestCount > 0) {
-      const timerId = setTimeout(
-        () => pinnedInputRef.current?.focus(),
-        FOCUS_DELAY_MS,
-      );
+    if (request) {
+      const timerId = setTimeout(focusInput, FOCUS_DELAY_MS, request.itemId);
       return () => clearTimeout(timerId);
     }
-  }, [requestCount]);
-
-  function focusPinnedInput(scanSource) {
-    returnsToSearchRef.current = scanSource === 'keyboard';
-    setRequestCount(count => count + 1);
-  }
+  }, [focusInput, request]);
 
   // A keyboard-wedge scanner types its next code into whichever field has the focus.
-  const restoreSearchFocus = useCallback(() => {
-    if (returnsToSearchRef.current) {
+  const returnsToSearch = request?.scanSource === 'keyboard';
+  const prepareNextScan = useCallback(() => {
+    if (returnsToSearch) {
       searchInputRef.current.focus();
+    } else {
+      Keyboard.dismiss();
     }
-  }, []);
+  }, [returnsToSearch]);
 
   return {
     searchInputRef,
-    pinnedInputRef,
-    focusPinnedInput,
-    restoreSearchFocus,
+    registerInput,
+    focusInput,
+    prepareNextScan,
+    scheduleFocus: (itemId, scanSource) => setRequest({ itemId, scanSource }),
   };
 }

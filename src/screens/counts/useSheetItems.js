@@ -1,15 +1,16 @@
 import { listCoveredItemIds } from '@brimful/rules';
 import { useMemo, useState } from 'react';
-import { useItemSearch, useRows } from '../../store/index.js';
+import { useItemSearch, useRowReader, useRows } from '../../store/index.js';
 import {
   selectAddedItemIds,
+  selectItemIdsByFilter,
   selectSortedItems,
 } from '../../store/selectors/counts.js';
 
 const NO_IDS = new Set();
 
-// `itemIds` is fixed when a search or filter is chosen, so that counting a row
-// never moves it or removes it.
+// `itemIds` is fixed until the view changes, so that counting a row never moves
+// it or removes it.
 const DEFAULT_VIEW = {
   searchText: '',
   filter: 'all',
@@ -19,6 +20,7 @@ const DEFAULT_VIEW = {
 
 /** Chooses the items that the sheet lists: by search, by filter, or with one pinned first. */
 export function useSheetItems(take) {
+  const rows = useRowReader();
   const [view, setView] = useState(DEFAULT_VIEW);
   const { searchText, filter, itemIds, pinnedItem } = view;
   const isSearching = searchText.trim() !== '';
@@ -45,15 +47,13 @@ export function useSheetItems(take) {
     if (isSearching) {
       return Array.from(new Set([...catalogueMatches, ...sheetMatches]));
     }
-    if (pinnedItem) {
-      return [
-        pinnedItem,
-        ...sheetItems.filter(({ id }) => id !== pinnedItem.id),
-      ];
-    }
-    return filter === 'all'
-      ? sheetItems
-      : sheetItems.filter(({ id }) => itemIds.has(id));
+    const filteredItems =
+      filter === 'all'
+        ? sheetItems
+        : sheetItems.filter(({ id }) => itemIds.has(id));
+    return pinnedItem
+      ? [pinnedItem, ...filteredItems.filter(({ id }) => id !== pinnedItem.id)]
+      : filteredItems;
   }, [
     catalogueMatches,
     filter,
@@ -64,7 +64,17 @@ export function useSheetItems(take) {
     sheetMatches,
   ]);
 
-  const showView = fields => setView({ ...DEFAULT_VIEW, ...fields });
+  /** The filter outlasts a search or a pinned item. A search covers the whole sheet. */
+  function showView(fields) {
+    const nextView = { ...DEFAULT_VIEW, filter, ...fields };
+    const isFiltered =
+      nextView.filter !== 'all' && nextView.searchText.trim() === '';
+    const nextItemIds = isFiltered
+      ? new Set(selectItemIdsByFilter(rows, take, coveredIds)[nextView.filter])
+      : sheetIds;
+    setView({ ...nextView, itemIds: nextItemIds });
+  }
+
   return {
     items,
     coveredIds,
@@ -73,8 +83,8 @@ export function useSheetItems(take) {
     isSearching,
     isSearchingCatalogue,
     view,
-    setSearchText: text => showView({ searchText: text, itemIds: sheetIds }),
-    setFilter: (name, ids) => showView({ filter: name, itemIds: new Set(ids) }),
+    setSearchText: text => showView({ searchText: text }),
+    setFilter: name => showView({ filter: name }),
     pinItem: item => showView({ pinnedItem: item }),
   };
 }

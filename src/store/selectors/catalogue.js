@@ -1,15 +1,6 @@
 import { getLevelQuantity, sumQuantities } from '@brimful/rules';
 import { compareText } from '../../utils/compareText.js';
-
-const SITE_LABELS = { shop: 'Shop', yard: 'Yard' };
-const KIND_RANKS = { shop: 0, yard: 1, van: 2 };
-
-function compareLocations(first, second) {
-  return (
-    KIND_RANKS[first.kind] - KIND_RANKS[second.kind] ||
-    compareText(first.name, second.name)
-  );
-}
+import { LOCATION_KIND_LABELS, compareLocations } from './locations.js';
 
 /**
  * Returns up to three `{ label, quantity }`: all shops, all yards, and the van
@@ -17,7 +8,8 @@ function compareLocations(first, second) {
  */
 export function selectLevelSummary(rows, itemId, vanId) {
   const summary = [];
-  for (const [kind, label] of Object.entries(SITE_LABELS)) {
+  for (const kind of ['shop', 'yard']) {
+    const label = LOCATION_KIND_LABELS[kind];
     const quantities = rows
       .select({ table: 'locations', where: { kind, active: true } })
       .map(location => getLevelQuantity(rows, location.id, itemId));

@@ -8,10 +8,7 @@ import {
   needsRecount,
   queryCountLines,
 } from '@brimful/rules';
-import { compareText } from '../../utils/compareText.js';
 import { sortByName } from '../../utils/search/sortByName.js';
-
-const LOCATION_KIND_ORDER = ['shop', 'yard', 'van'];
 
 function compareTakes(first, second) {
   return (
@@ -26,18 +23,6 @@ function compareTakes(first, second) {
 /** Open takes, then completed ones, each newest first. */
 export function selectTakes(rows) {
   return rows.select({ table: 'stockTakes' }).sort(compareTakes);
-}
-
-export function selectCountLocations(rows) {
-  return rows
-    .select({ table: 'locations' })
-    .filter(location => location.active)
-    .sort(
-      (first, second) =>
-        LOCATION_KIND_ORDER.indexOf(first.kind) -
-          LOCATION_KIND_ORDER.indexOf(second.kind) ||
-        compareText(first.name, second.name),
-    );
 }
 
 /** A line that another take counted holds a placeholder 0, which is no variance. */

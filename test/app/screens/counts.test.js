@@ -244,7 +244,7 @@ test('a label held in view counts once', async () => {
     act(() => phone.emitFrame([{ type: 'code-128', value: 'TEE-22' }]));
     await flushUpdates();
   }
-  expect(screen.getByText('1 each +1')).toBeVisible();
+  expect(screen.getByText('Total 1')).toBeVisible();
 });
 
 test('counting on a 2,000-line sheet redraws only the edited row', async () => {
