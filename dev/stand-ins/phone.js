@@ -7,6 +7,8 @@ export const DEFAULT_SETTINGS = {
   isForeground: true,
   hasCamera: true,
   hasTorch: true,
+  /** Whether another app holds the camera. */
+  isCameraInUse: false,
   /** 'unasked', 'granted', 'refusedOnce' (Android prompts again) or 'refused'. */
   cameraPermission: 'unasked',
   /** 'prompt' waits for `answerPrompt`; otherwise 'pass', 'cancel', 'lockedOut' or 'none'. */

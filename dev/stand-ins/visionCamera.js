@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { createNativeError } from './phone.js';
 
 const PERMISSION_STATUSES = {
   android: {
@@ -62,7 +63,23 @@ export function createVisionCameraStandIn(phone, { Viewfinder }) {
       phone.settings,
       settings => settings.cameraPermission,
     );
-    const isRunning = isActive && permission === 'granted';
+    const isInUse = useStore(
+      phone.settings,
+      settings => settings.isCameraInUse,
+    );
+    const isRunning = isActive && permission === 'granted' && !isInUse;
+
+    const { onError } = props;
+    useEffect(() => {
+      if (isActive && isInUse) {
+        onError?.(
+          createNativeError(
+            'device/camera-already-in-use',
+            'The camera is already in use.',
+          ),
+        );
+      }
+    }, [isActive, isInUse, onError]);
 
     useEffect(() => {
       if (!isRunning) {

@@ -19,7 +19,9 @@ import {
   useSave,
 } from '../../store/index.js';
 import { selectLinkedBarcodes } from '../../store/selectors/catalogue.js';
-import { BarcodeIcon } from '../../theme/icons.js';
+import { BarcodeIcon, ScanIcon } from '../../theme/icons.js';
+import { ItemScanner } from '../shared/ItemScanner.js';
+import { useScanner } from '../shared/useScanner.js';
 import { describePack } from './describePack.js';
 
 function LinkedBarcodeRow({ link, unit, onUnlink }) {
@@ -78,42 +80,72 @@ export function BarcodeList({ item }) {
   const links = useRows(selectLinkedBarcodes, item.id);
   const canLink = canLinkBarcodes(useCurrentUser());
   const { refresh } = useRefresh();
+  const scanner = useScanner();
   const [selectedLink, setSelectedLink] = useState(null);
   // If a pull moves the barcode to another item, the dialog must not unlink it there.
   const linkToRemove = links.find(
     link => link.barcode === selectedLink?.barcode,
   );
+  const hasBarcodes = Boolean(item.barcode) || links.length > 0;
+  const linkAction = canLink &&
+    scanner.isOffered && {
+      label: 'Link a barcode',
+      icon: ScanIcon,
+      onPress: scanner.openScanner,
+    };
   const advice = canLink
-    ? 'To add a barcode, scan it from Home or any item search, then choose Link to an item.'
+    ? 'You can also link a barcode by scanning it into any item search.'
     : 'Stores or the office can link a barcode to this item.';
 
-  if (!item.barcode && links.length === 0) {
-    return (
-      <ScrollArea onRefresh={refresh}>
-        <EmptyState icon={BarcodeIcon} title="No barcodes" message={advice} />
-      </ScrollArea>
-    );
+  function showScanResult(match) {
+    const isOwnCode = match.item.id === item.id;
+    showToast(isOwnCode ? 'Barcode linked' : 'That barcode is another item’s', {
+      tone: isOwnCode ? 'success' : 'warning',
+      detail: match.item.name,
+    });
   }
+
   return (
     <>
       <ScrollArea onRefresh={refresh}>
-        <Card flush>
-          {item.barcode ? (
-            <ListRow title={item.barcode} subtitle="From the desk system" />
-          ) : null}
-          {links.map(link => (
-            <LinkedBarcodeRow
-              key={link.barcode}
-              link={link}
-              unit={item.unit}
-              onUnlink={canLink ? setSelectedLink : undefined}
-            />
-          ))}
-        </Card>
-        <Text variant="detail" muted>
-          {advice}
-        </Text>
+        {hasBarcodes ? (
+          <>
+            <Card flush>
+              {item.barcode ? (
+                <ListRow title={item.barcode} subtitle="From the desk system" />
+              ) : null}
+              {links.map(link => (
+                <LinkedBarcodeRow
+                  key={link.barcode}
+                  link={link}
+                  unit={item.unit}
+                  onUnlink={canLink ? setSelectedLink : undefined}
+                />
+              ))}
+            </Card>
+            {linkAction && (
+              <Button compact variant="outlined" {...linkAction} />
+            )}
+            <Text variant="detail" muted>
+              {advice}
+            </Text>
+          </>
+        ) : (
+          <EmptyState
+            icon={BarcodeIcon}
+            title="No barcodes"
+            message={advice}
+            action={linkAction}
+          />
+        )}
       </ScrollArea>
+      {scanner.isOpen && (
+        <ItemScanner
+          itemToLink={item}
+          onScanItem={showScanResult}
+          onClose={scanner.closeScanner}
+        />
+      )}
       {linkToRemove && (
         <UnlinkDialog
           link={linkToRemove}

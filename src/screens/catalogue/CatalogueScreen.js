@@ -71,6 +71,7 @@ export function CatalogueScreen({ navigation }) {
             </Text>
           )
         }
+        isOffline={false}
         empty={query === '' ? NO_ITEMS : NO_MATCHING_ITEMS}
       />
     </Screen>

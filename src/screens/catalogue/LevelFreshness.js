@@ -2,7 +2,7 @@ import { Text } from '../../components/index.js';
 import { useCompany, useGetNow, useSyncStatus } from '../../store/index.js';
 import { formatDateTime } from '../../utils/formatTime.js';
 
-/** Says when the levels on screen were last confirmed by the server. */
+/** When the server last confirmed the levels on screen. It replaces a List's offline line. */
 export function LevelFreshness() {
   const { timeZone } = useCompany();
   const getNow = useGetNow();
@@ -11,9 +11,10 @@ export function LevelFreshness() {
   if (!lastPullAt) {
     return null;
   }
+  const message = `Last updated: ${formatDateTime(lastPullAt, timeZone, getNow())}`;
   return (
     <Text variant="caption" muted tone={isOffline ? 'warning' : undefined}>
-      {`Levels last synced: ${formatDateTime(lastPullAt, timeZone, getNow())}`}
+      {isOffline ? `No signal. ${message}` : message}
     </Text>
   );
 }

@@ -113,6 +113,7 @@ export function LevelList({ item, levels, vanId, onOpenLocation }) {
       keyExtractor={getLocationId}
       renderItem={renderLevel}
       header={<ItemSummaryCard item={item} levels={levels} />}
+      isOffline={false}
       empty={NO_LEVELS}
     />
   );

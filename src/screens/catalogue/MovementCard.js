@@ -1,4 +1,3 @@
-import { formatQuantity } from '@brimful/rules';
 import { memo } from 'react';
 import { Card, ListRow, Text, UnsentMark } from '../../components/index.js';
 import {
@@ -8,6 +7,7 @@ import {
   useRows,
 } from '../../store/index.js';
 import { selectMovementContext } from '../../store/selectors/catalogue.js';
+import { formatSignedQuantity } from '../../utils/formatText.js';
 import { formatDateTime } from '../../utils/formatTime.js';
 import { describeMovement } from './describeMovement.js';
 
@@ -35,7 +35,7 @@ export const MovementCard = memo(function MovementCard({
         subtitle={`${attribution}\n${formatDateTime(at, timeZone, getNow())}`}
         trailing={
           <Text variant="heading" tone={delta > 0 ? 'success' : undefined}>
-            {`${delta > 0 ? '+' : ''}${formatQuantity(delta)}`}
+            {formatSignedQuantity(delta)}
           </Text>
         }
       >

@@ -35,7 +35,7 @@ function ToolTagDialog({ tool, cancelLookup }) {
   return (
     <Dialog
       title="That’s a tool"
-      message={`${tool.assetTag} is the tag on ${tool.name}. Book it out or in from Tools.`}
+      message={`${tool.assetTag} is the tag on ${tool.name}. Scan an item’s barcode instead.`}
       onClose={cancelLookup}
     />
   );
@@ -110,10 +110,11 @@ function MismatchDialog({ code, secondCode, cancelLookup }) {
   );
 }
 
-function LinkDialog({ code, selectMatch, cancelLookup }) {
+function LinkDialog({ code, itemToLink, selectMatch, cancelLookup }) {
   return (
     <LinkBarcodeDialog
       code={code}
+      initialItem={itemToLink}
       onLink={selectMatch}
       onClose={cancelLookup}
     />
@@ -130,7 +131,7 @@ const DIALOGS_BY_STEP = {
 };
 
 /** Shows the current step of `lookup`, the result of useCodeLookup. */
-export function CodeLookupDialog({ lookup }) {
+export function CodeLookupDialog({ lookup, itemToLink }) {
   const StepDialog = DIALOGS_BY_STEP[lookup.step];
-  return StepDialog ? <StepDialog {...lookup} /> : null;
+  return StepDialog ? <StepDialog {...lookup} itemToLink={itemToLink} /> : null;
 }

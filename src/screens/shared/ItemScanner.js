@@ -13,18 +13,18 @@ const SECOND_READ_HINT = 'Scan the same barcode again, to rule out a misread';
  * handles shared and unknown codes itself. Unless `isContinuous`, it calls
  * `onClose()` just before the first result.
  *
+ * @param {object} [props.itemToLink] Preselected when an unknown code is linked.
  * @param {(tool: object) => void} [props.onScanTool] Also accepts asset tags.
  * @param {(closeScanner: Function) => ReactNode} [props.renderFooter]
- * @param {ReactNode} [props.overlay] Scanning pauses while a dialog in it is open.
  */
 export function ItemScanner({
   hint,
   isContinuous = false,
+  itemToLink,
   onScanItem,
   onScanTool,
   onClose,
   renderFooter,
-  overlay,
 }) {
   const rows = useRowReader();
   const { isActive, closeScanner, closeScannerThen } =
@@ -68,7 +68,9 @@ export function ItemScanner({
         )
       }
       overlay={
-        isLookupDialogOpen ? <CodeLookupDialog lookup={lookup} /> : overlay
+        isLookupDialogOpen && (
+          <CodeLookupDialog lookup={lookup} itemToLink={itemToLink} />
+        )
       }
     >
       <Viewfinder

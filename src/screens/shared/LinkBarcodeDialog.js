@@ -32,9 +32,14 @@ function LinkTargetPicker({ onSelect, onClose }) {
 }
 
 /** Links `code` to an item, then calls `onLink({ item, packSize })`. */
-export function LinkBarcodeDialog({ code, onLink, onClose }) {
+export function LinkBarcodeDialog({
+  code,
+  initialItem = null,
+  onLink,
+  onClose,
+}) {
   const { save, isSaving, fieldErrors, problem, clearErrors } = useSave();
-  const [item, setItem] = useState(null);
+  const [item, setItem] = useState(initialItem);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [packSizeText, setPackSizeText] = useState('1');
   const unit = item?.unit ?? '';

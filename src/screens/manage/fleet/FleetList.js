@@ -28,7 +28,7 @@ const FILTERS = {
 const NO_VANS_STATE = {
   icon: VanIcon,
   title: 'No vans yet',
-  message: 'Vans show here once your office has imported them.',
+  message: 'Vans show here once they are imported from the desk system.',
 };
 
 function toSearchKey(text) {

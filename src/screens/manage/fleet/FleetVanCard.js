@@ -16,7 +16,7 @@ import { formatClockTime } from '../../../utils/formatTime.js';
 import { LinePreview } from '../LinePreview.js';
 
 function describeShortage({ item, present, fullQty }) {
-  return `${item.name}: found ${formatQuantity(present)} of ${formatQuantity(fullQty)}`;
+  return `${item.name}: ${formatQuantity(present)} of ${formatQuantity(fullQty)} present`;
 }
 
 function toCountPair(label, itemCount) {

@@ -6,7 +6,12 @@ import {
   Icon,
   UnsentMark,
 } from '../../../components/index.js';
-import { useCompany, useIsUnsent, useRows } from '../../../store/index.js';
+import {
+  useCompany,
+  useGetNow,
+  useIsUnsent,
+  useRows,
+} from '../../../store/index.js';
 import { selectJobParts } from '../../../store/selectors/manage.js';
 import { ChevronRightIcon } from '../../../theme/icons.js';
 import { colors } from '../../../theme/tokens.js';
@@ -20,13 +25,14 @@ function describePart({ item, qty }) {
 
 export const JobCard = memo(function JobCard({ job, onOpen }) {
   const { timeZone } = useCompany();
+  const getNow = useGetNow();
   const parts = useRows(selectJobParts, job);
   const isUnsent = useIsUnsent('jobs', job.jobKey);
   return (
     <Card onPress={() => onOpen(job.jobKey)}>
       <CardHeader
         title={job.jobRef}
-        subtitle={`${formatCount(parts.length, 'line')} · ${formatDateTime(job.lastUsedAt, timeZone)}`}
+        subtitle={`${formatCount(parts.length, 'line')} · ${formatDateTime(job.lastUsedAt, timeZone, getNow())}`}
         accessory={<Icon icon={ChevronRightIcon} color={colors.slate} />}
       />
       <LinePreview lines={parts} describeLine={describePart} />

@@ -6,7 +6,12 @@ import {
   Text,
   UnsentMark,
 } from '../../../components/index.js';
-import { useCompany, useIsUnsent, useRow } from '../../../store/index.js';
+import {
+  useCompany,
+  useGetNow,
+  useIsUnsent,
+  useRow,
+} from '../../../store/index.js';
 import { sumLineQuantities } from '../../../store/selectors/reorders.js';
 import { formatCount } from '../../../utils/formatText.js';
 import { formatDateTime } from '../../../utils/formatTime.js';
@@ -113,13 +118,14 @@ export const LineOnOrder = memo(function LineOnOrder({
 }) {
   const { id, qtyOrdered, orderedAt, orderedBy } = line.entry;
   const { timeZone } = useCompany();
+  const getNow = useGetNow();
   const { displayName } = useRow('users', orderedBy);
   const isUnsent = useIsUnsent('reorders', id);
   const loadedQuantity = subtractQuantities(qtyOrdered, line.quantity);
   return (
     <CardSegment isLast={isLast}>
       <ListRow
-        subtitle={`${formatDateTime(orderedAt, timeZone)} · ${displayName}`}
+        subtitle={`${formatDateTime(orderedAt, timeZone, getNow())} · ${displayName}`}
         {...describeLine(line, grouping)}
       >
         {loadedQuantity > 0 && (
