@@ -7,6 +7,7 @@ import {
 import { writeRows } from '../../server/test/support/firm.js';
 import {
   getButton,
+  getVisibleText,
   requestPull,
   tapButton,
   waitForEmptyQueue,
@@ -36,10 +37,6 @@ async function fetchShopLevels(backend, firm) {
   return [firm.item, firm.otherItem, firm.decimalItem].map(item =>
     getLevelQuantity(client.rows, firm.shop.id, item.id),
   );
-}
-
-function getVisibleText(page, text) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 async function typeAndSubmit(page, text) {

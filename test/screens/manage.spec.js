@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createCompany } from '../../server/src/companies.js';
 import { writeRows } from '../../server/test/support/firm.js';
 import {
+  chooseOption,
   getButton,
   openTab,
   requestPull,
@@ -17,10 +18,6 @@ import { setSwitches } from '../support/previewControls.js';
 
 const LONG_ITEM_NAME =
   '15mm x 1/2" Chrome-Plated Thermostatic Angled Radiator Valve with Lockshield and Drain-Off';
-
-function chooseOption(page, name) {
-  return page.getByRole('radio', { name }).click();
-}
 
 async function captureHome(page, name) {
   await openTab(page, 'Home');
@@ -72,7 +69,7 @@ test('Home for each role', async ({ openPhone, sampleLogins }) => {
   await captureHome(page, 'manager');
   for (const role of ['Engineer', 'Stores']) {
     await openTab(page, 'More');
-    await chooseOption(page, role);
+    await chooseOption(page, new RegExp(`^${role}`));
     await captureHome(page, role.toLowerCase());
   }
   const apprenticePage = await openPhone(sampleLogins.apprentice);
@@ -149,7 +146,7 @@ test('long names with no signal', async ({ openPhone, backend, firm }) => {
   await openFullLevel();
   await saveFullLevel('99999');
   await captureScreen(page, 'manage/long-to-order');
-  await chooseOption(page, 'On order');
+  await chooseOption(page, /^On order/);
   await captureScreen(page, 'manage/long-on-order');
 });
 

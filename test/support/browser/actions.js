@@ -19,6 +19,15 @@ export function openTab(page, name) {
   return getTab(page, name).click();
 }
 
+export function chooseOption(scope, name) {
+  return scope.getByRole('radio', { name, exact: true }).click();
+}
+
+/** Screens beneath the top one stay mounted, with their text hidden. */
+export function getVisibleText(scope, text) {
+  return scope.getByText(text, { exact: true }).filter({ visible: true });
+}
+
 export function getQueueBadge(page) {
   return getButton(page, /^Sync queue:/);
 }
