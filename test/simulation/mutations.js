@@ -10,8 +10,8 @@ export const MUTATIONS = [
     edits: [
       {
         path: 'server/src/changes/applyChanges.js',
-        search: 'receiptsById.get(change.id) ??',
-        replacement: '',
+        search: 'receiptsById.has(change.id)',
+        replacement: 'false',
       },
       // The receipt's primary key would otherwise roll back a second application.
       {

@@ -34,10 +34,12 @@ function buildBeginSql(lockTimeoutMs) {
     SET LOCAL lock_timeout = ${lockTimeoutMs}`;
 }
 
-async function lockCompany(client, companyId, changeCount) {
-  const { rows } = await queryPrepared(client, LOCK_COMPANY_SQL, [
-    companyId,
-    changeCount,
+async function lockCompany(client, companyId, options) {
+  const { changeCount = 1, initialQueries } = options;
+  // PostgreSQL runs pipelined statements in order, so the read is under the lock.
+  const [{ rows }, initialRows] = await Promise.all([
+    queryPrepared(client, LOCK_COMPANY_SQL, [companyId, changeCount]),
+    initialQueries && fetchCompanyRows(client, companyId, initialQueries),
   ]);
   if (rows.length === 0) {
     throw new Error(`No company has the id ${companyId}.`);
@@ -48,6 +50,7 @@ async function lockCompany(client, companyId, changeCount) {
     company,
     version,
     now,
+    initialRows,
     fetchRows: queries => fetchCompanyRows(client, companyId, queries),
     writeDiff: diff => writeCompanyDiff(client, { companyId, version }, diff),
   };
@@ -64,12 +67,17 @@ async function lockCompany(client, companyId, changeCount) {
  *   `now`, one per change.
  * @param {number} [options.lockTimeoutMs] Limits the wait in this process's
  *   queue, and then for the lock. 0 waits without limit.
+ * @param {Query[]} [options.initialQueries] Fetched as soon as the lock is held.
+ *   `work` gets their results as `initialRows`.
  */
 export function runCompanyWrite(pool, companyId, work, options = {}) {
-  const { changeCount = 1, lockTimeoutMs = 0 } = options;
+  const { lockTimeoutMs = 0 } = options;
   return runInCompanyQueue(pool, { companyId, timeoutMs: lockTimeoutMs }, () =>
-    runTransaction(pool, buildBeginSql(lockTimeoutMs), async client =>
-      work(await lockCompany(client, companyId, changeCount)),
+    runTransaction(
+      pool,
+      buildBeginSql(lockTimeoutMs),
+      (_client, transaction) => work(transaction),
+      client => lockCompany(client, companyId, options),
     ),
   );
 }

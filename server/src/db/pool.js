@@ -27,6 +27,8 @@ export function createPool(databaseUrl) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    // Statements that do not need each other's results share a round trip.
+    pipeline: true,
     options: '-c jit=off -c datestyle=ISO',
     types: createTypeParsers(),
   });

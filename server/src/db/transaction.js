@@ -1,13 +1,19 @@
 /**
  * Runs `work(client)` in the transaction that `beginSql` starts, and commits
  * unless it throws.
+ *
+ * @param {Function} [sendInitialQueries] `(client)`: sends statements in the
+ *   round trip of `beginSql`. Its result is the second argument of `work`.
  */
-export async function runTransaction(pool, beginSql, work) {
+export async function runTransaction(pool, beginSql, work, sendInitialQueries) {
   const client = await pool.connect();
   let connectionError;
   try {
-    await client.query(beginSql);
-    const result = await work(client);
+    const [, initialResult] = await Promise.all([
+      client.query(beginSql),
+      sendInitialQueries?.(client),
+    ]);
+    const result = await work(client, initialResult);
     // PostgreSQL answers COMMIT in an aborted transaction without an error.
     const { command } = await client.query('COMMIT');
     if (command !== 'COMMIT') {

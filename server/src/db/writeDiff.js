@@ -95,8 +95,11 @@ function listWrites(kind, rowsByTable) {
 /**
  * Writes a rules diff, and a tombstone per deleted row, in one statement. A key
  * may appear in the diff only once.
+ *
+ * A diff that cannot be sent throws synchronously, so that a caller that does
+ * not await the write cannot commit without it.
  */
-export async function writeCompanyDiff(client, { companyId, version }, diff) {
+export function writeCompanyDiff(client, { companyId, version }, diff) {
   const { upserts = {}, deletes = {} } = diff;
   const tombstones = Object.entries(deletes).flatMap(([tableName, rows]) =>
     rows.map(row => ({ tableName, rowKey: pickKeyFields(tableName, row) })),
@@ -105,11 +108,12 @@ export async function writeCompanyDiff(client, { companyId, version }, diff) {
     ...listWrites('delete', deletes),
     ...listWrites('upsert', { ...upserts, tombstones }),
   ];
-  if (writes.length > 0) {
-    await queryPrepared(client, getStatement(writes), [
-      companyId,
-      version,
-      ...writes.map(({ rows }) => JSON.stringify(rows)),
-    ]);
+  if (writes.length === 0) {
+    return Promise.resolve();
   }
+  return queryPrepared(client, getStatement(writes), [
+    companyId,
+    version,
+    ...writes.map(({ rows }) => JSON.stringify(rows)),
+  ]);
 }
