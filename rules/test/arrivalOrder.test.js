@@ -115,6 +115,23 @@ test('a total replaces its parts when a third count arrives first', async () => 
   );
 });
 
+test('a conflict settled on two phones keeps the time of its count', async () => {
+  firm.importLevel(firm.shop, 20);
+  const take = await firm.startTake(firm.shop);
+  const chooseLastCount = ({ counts, counted, countedAt }) =>
+    firm.saveCount(take, counted, {
+      countedAt,
+      replaces: counts.map(count => count.id),
+    });
+  await firm.saveCount(take, 19, { user: firm.stores });
+  const seenLine = await firm.saveCount(take, 18);
+  await firm.loadFromShop(5);
+  await chooseLastCount(seenLine);
+  await chooseLastCount(await chooseLastCount(seenLine));
+  await firm.completeTake(take);
+  assert.equal(firm.getLevel(firm.shop), 13);
+});
+
 test('independent counts of 10 and a retyped 9 total 19', async () => {
   const take = await firm.startTake(firm.shop);
   await firm.saveCount(take, 10, { user: firm.stores });

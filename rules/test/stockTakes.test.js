@@ -112,7 +112,7 @@ test('a settled conflict is dated at the count, not at the review', async () => 
   await firm.loadFromShop(5);
   await firm.saveCount(take, 18, {
     replaces: line.counts.map(count => count.id),
-    sameTimeAs: line.counts[1].id,
+    countedAt: line.counts[1].countedAt,
   });
   await firm.completeTake(take);
   assert.equal(firm.getLevel(firm.shop), 13);

@@ -80,7 +80,7 @@ export const saveCount = {
     counted: quantitySchema.nullable().describe('Null clears the count.'),
     countedAt: timeSchema
       .nullish()
-      .describe('When the figure was entered, if before the change was made.'),
+      .describe('When the figure was counted, if before the change was made.'),
     replaces: z
       .union(
         [idSchema, stopAtFirstInvalidElement(z.array(idSchema))],
@@ -89,11 +89,6 @@ export const saveCount = {
       .nullish()
       .describe(
         'The id or ids of the counts that the user saw. Null for none.',
-      ),
-    sameTimeAs: idSchema
-      .nullish()
-      .describe(
-        'When settling a conflict: the count whose time this one takes.',
       ),
   }),
 
@@ -137,9 +132,7 @@ export const saveCount = {
     const counts = listSurvivingCounts(previousCounts, args, user);
     if (counted !== null) {
       requireQuantityFitsUnit('counted', counted, item);
-      const countedAt =
-        previousCounts.find(count => count.id === args.sameTimeAs)?.countedAt ??
-        getEntryTime(args, at);
+      const countedAt = getEntryTime(args, at);
       const isOverlapping =
         counts.length > 0 && doesCountOverlap(previousCounts, args);
       counts.push({

@@ -88,7 +88,6 @@ function listCountExamples({ firm, records: { take } }) {
         itemId,
         counted: 5,
         replaces: null,
-        sameTimeAs: null,
       },
     ],
     completeStockTake: [

@@ -36,7 +36,7 @@ export function ConflictChoices({ line }) {
           itemId,
           counted,
           replaces: line.counts.map(({ id }) => id),
-          sameTimeAs: count.id,
+          countedAt: count.countedAt,
         });
       },
     };

@@ -64,8 +64,8 @@ function buildResolutions(context, take) {
     if (!line || !hasCountConflict(line)) {
       return [];
     }
-    const { id: sameTimeAs, counted } = context.random.pickElement(line.counts);
-    return [buildCountRequest(context, take, item, { counted, sameTimeAs })];
+    const { counted, countedAt } = context.random.pickElement(line.counts);
+    return [buildCountRequest(context, take, item, { counted, countedAt })];
   });
 }
 
