@@ -179,9 +179,13 @@ test('a batch of 201 changes is refused whole', async () => {
   assert.equal(await fetchBoxQuantity(firm, engineer), 6);
 });
 
-/** Sends three uses while the database rejects the second. */
-async function sendBatchWithFault(firm, client) {
-  const changes = ['J-1', 'FAULT', 'J-3'].map(jobRef =>
+/** Sends a use on each of `jobRefs`, while the database rejects the job FAULT. */
+async function sendBatchWithFault(
+  firm,
+  client,
+  jobRefs = ['J-1', 'FAULT', 'J-3'],
+) {
+  const changes = jobRefs.map(jobRef =>
     createVanChange(firm, 'use', 1, { jobRef }),
   );
   await server.pool.query(
@@ -195,6 +199,16 @@ async function sendBatchWithFault(firm, client) {
 test('a change that throws ends its batch and keeps the earlier changes', async () => {
   const { firm, engineer } = await createFirmClients(server);
   const { results } = await sendBatchWithFault(firm, engineer);
+  assert.deepEqual(listStatuses(results), [200, 500]);
+  assert.equal(await fetchBoxQuantity(firm, engineer), 5);
+});
+
+test('a write that fails just before the commit is not reported as saved', async () => {
+  const { firm, engineer } = await createFirmClients(server);
+  const { results } = await sendBatchWithFault(firm, engineer, [
+    'J-1',
+    'FAULT',
+  ]);
   assert.deepEqual(listStatuses(results), [200, 500]);
   assert.equal(await fetchBoxQuantity(firm, engineer), 5);
 });
