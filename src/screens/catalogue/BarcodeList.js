@@ -21,8 +21,8 @@ import {
 import { selectLinkedBarcodes } from '../../store/selectors/catalogue.js';
 import { BarcodeIcon, ScanIcon } from '../../theme/icons.js';
 import { ItemScanner } from '../shared/ItemScanner.js';
+import { describePack } from '../shared/describePack.js';
 import { useScanner } from '../shared/useScanner.js';
-import { describePack } from './describePack.js';
 
 function LinkedBarcodeRow({ link, unit, onUnlink }) {
   const isUnsent = useIsUnsent('itemBarcodes', link);

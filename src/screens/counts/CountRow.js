@@ -1,13 +1,12 @@
-import { formatQuantity, getVariance, hasCountConflict } from '@brimful/rules';
+import { formatQuantity, getVariance } from '@brimful/rules';
 import { memo, useCallback, useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { StepperRow, Tag, Text, UnsentMark } from '../../components/index.js';
+import { Keyboard } from 'react-native';
+import { StepperRow, Text } from '../../components/index.js';
 import {
   isAwaitingChoice,
   useCountEdit,
   useCountEditor,
   useCurrentUser,
-  useIsUnsent,
   useRows,
 } from '../../store/index.js';
 import {
@@ -15,61 +14,11 @@ import {
   hasVariance,
   selectSheetLine,
 } from '../../store/selectors/counts.js';
-import { spacing } from '../../theme/tokens.js';
 import { formatSignedQuantity } from '../../utils/formatText.js';
-import { ConflictChoices } from './ConflictChoices.js';
-import { LineChoices } from './LineChoices.js';
-import { RecountChoices } from './RecountChoices.js';
+import { describePack } from '../shared/describePack.js';
+import { LineQuestion } from './LineQuestion.js';
+import { LineStatus } from './LineStatus.js';
 import { getVarianceTone } from './countLabels.js';
-import { useCountAuthor } from './useCountAuthor.js';
-
-const OUTCOME_LABELS = {
-  zeroed: 'Not counted, saved as 0',
-  counted_elsewhere: 'Counted in another stock take',
-  desk_stands: 'The desk’s later figure stands',
-};
-
-function LineStatus({ line }) {
-  const author = useCountAuthor(line);
-  const isUnsent = useIsUnsent('countLines', line);
-  const outcomeLabel = OUTCOME_LABELS[line.outcome];
-  return (
-    <View style={styles.status}>
-      {line.counts.length === 1 && (
-        <Text variant="caption" muted style={styles.author}>
-          {author}
-        </Text>
-      )}
-      {outcomeLabel && <Tag tone="warning" label={outcomeLabel} />}
-      {isUnsent && <UnsentMark />}
-    </View>
-  );
-}
-
-function LineQuestion({ editor, item, edit, line, isRecountNeeded }) {
-  if (isAwaitingChoice(edit)) {
-    return <RecountChoices editor={editor} item={item} edit={edit} />;
-  }
-  if (!line || edit?.isTyped) {
-    return null;
-  }
-  if (hasCountConflict(line)) {
-    return <ConflictChoices line={line} />;
-  }
-  return (
-    isRecountNeeded && (
-      <LineChoices
-        question="The desk system changed this level after it was counted. Count it again, or the desk’s figure stands."
-        choices={[
-          {
-            label: `Still ${formatQuantity(line.counted)}`,
-            onPress: () => editor.adjustQuantity(item.id, line.counted),
-          },
-        ]}
-      />
-    )
-  );
-}
 
 /**
  * One item of the sheet. It subscribes to its own line, so no other row redraws.
@@ -79,6 +28,7 @@ export const CountRow = memo(function CountRow({
   take,
   item,
   highlighted,
+  scannedPackSize,
   registerInput,
   onNext,
   onDone,
@@ -150,6 +100,11 @@ export const CountRow = memo(function CountRow({
       onSubmit={handleSubmit}
       footer={
         <>
+          {isOpen && scannedPackSize !== 1 && (
+            <Text variant="label" tone="warning">
+              {`${describePack(scannedPackSize, item.unit)} scanned. Enter the total, not the number of packs.`}
+            </Text>
+          )}
           {line ? (
             <LineStatus line={line} />
           ) : (
@@ -176,14 +131,4 @@ export const CountRow = memo(function CountRow({
       )}
     </StepperRow>
   );
-});
-
-const styles = StyleSheet.create({
-  status: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
-  author: { flexShrink: 1 },
 });

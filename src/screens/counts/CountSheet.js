@@ -55,10 +55,10 @@ export function CountSheet({ take }) {
 
   useSaveWithoutBlur(editor);
 
-  function jumpToItem(item, scanSource) {
-    sheet.pinItem(item);
+  function jumpToItem(item, scan) {
+    sheet.pinItem(item, scan?.packSize);
     if (isOpen) {
-      focus.scheduleFocus(item.id, scanSource);
+      focus.scheduleFocus(item.id, scan?.source);
     }
   }
 
@@ -79,7 +79,7 @@ export function CountSheet({ take }) {
       scanCounter.getState().countScan(scan);
       sheet.pinItem(scan.item);
     } else {
-      jumpToItem(scan.item, scan.source);
+      jumpToItem(scan.item, scan);
     }
   }
 

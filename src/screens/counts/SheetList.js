@@ -12,7 +12,7 @@ const INITIAL_ROW_COUNT = 6;
 /** `sheet` is from useSheetItems and `focus` from useSheetFocus. A search hides `header`. */
 export function SheetList({ take, sheet, focus, header }) {
   const { items, view } = sheet;
-  const { pinnedItem } = view;
+  const { pinnedItem, scannedPackSize } = view;
   const { registerInput, focusInput, prepareNextScan } = focus;
   const listRef = useRef(null);
   const headerHeightRef = useRef(0);
@@ -50,13 +50,22 @@ export function SheetList({ take, sheet, focus, header }) {
           take={take}
           item={item}
           highlighted={isPinned}
+          scannedPackSize={isPinned ? scannedPackSize : 1}
           registerInput={registerInput}
           onNext={hasNextRow ? focusNextRow : undefined}
           onDone={isPinned ? prepareNextScan : Keyboard.dismiss}
         />
       );
     },
-    [take, lastItem, pinnedItem, registerInput, focusNextRow, prepareNextScan],
+    [
+      take,
+      lastItem,
+      pinnedItem,
+      scannedPackSize,
+      registerInput,
+      focusNextRow,
+      prepareNextScan,
+    ],
   );
 
   const hasItems = items.length > 0;

@@ -16,6 +16,7 @@ const DEFAULT_VIEW = {
   filter: 'all',
   itemIds: NO_IDS,
   pinnedItem: null,
+  scannedPackSize: 1,
 };
 
 /** Chooses the items that the sheet lists: by search, by filter, or with one pinned first. */
@@ -85,6 +86,7 @@ export function useSheetItems(take) {
     view,
     setSearchText: text => showView({ searchText: text }),
     setFilter: name => showView({ filter: name }),
-    pinItem: item => showView({ pinnedItem: item }),
+    pinItem: (item, scannedPackSize = 1) =>
+      showView({ pinnedItem: item, scannedPackSize }),
   };
 }

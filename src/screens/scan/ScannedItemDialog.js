@@ -6,8 +6,8 @@ import { LocationIcon } from '../../theme/icons.js';
 import { ItemActionButtons } from '../catalogue/ItemActionButtons.js';
 import { LevelFreshness } from '../catalogue/LevelFreshness.js';
 import { LevelSummary } from '../catalogue/LevelSummary.js';
-import { describePack } from '../catalogue/describePack.js';
 import { useItemActions } from '../catalogue/useItemActions.js';
+import { describePack } from '../shared/describePack.js';
 
 /** A scanned item's levels, and what the user can do with it. */
 export function ScannedItemDialog({ item, packSize, onClose }) {

@@ -8,7 +8,7 @@ import { useRow } from '../../store/index.js';
 import { LineChoices } from './LineChoices.js';
 
 /** Asks what a figure typed over a colleague's count means. */
-export function RecountChoices({ editor, item, edit }) {
+export function ReplaceOrAddChoices({ editor, item, edit }) {
   const { counted, countedBy } = edit.colleagueCount;
   const { displayName } = useRow('users', countedBy);
   const { quantity, error } = parseTypedQuantity(edit.text, item.unit);
