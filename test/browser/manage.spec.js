@@ -1,4 +1,8 @@
 import { DAY_MS } from '@brimful/rules';
+import {
+  createUserClient,
+  createVanChange,
+} from '../../server/test/support/apiClient.js';
 import { writeRows } from '../../server/test/support/firm.js';
 import {
   getButton,
@@ -35,10 +39,10 @@ test('a use after the list is shared is not marked as ordered', async ({
   firm,
   backend,
 }) => {
-  const partUse = { itemName: firm.item.name, jobRef: 'J-1042' };
-  const engineerPage = await openPhone(firm.engineer);
-  await recordPartUse(engineerPage, { ...partUse, quantity: 3 });
-  await waitForEmptyQueue(engineerPage);
+  const engineer = await createUserClient(backend, firm.engineer);
+  const recordUse = qty =>
+    engineer.fetchBody(createVanChange(firm, 'use', qty, { jobRef: 'J-1042' }));
+  await recordUse(3);
 
   const managerPage = await openPhone(firm.manager);
   await tapButton(managerPage, 'Reorder list');
@@ -47,8 +51,7 @@ test('a use after the list is shared is not marked as ordered', async ({
   await expect(shareSheet).toContainText('3 × 15mm Elbow (ELB-15)');
   await tapButton(shareSheet, 'Share');
 
-  await recordPartUse(engineerPage, partUse);
-  await waitForEmptyQueue(engineerPage);
+  await recordUse(1);
   await requestPull(managerPage);
   const line = getReorderLine(managerPage, firm.item.name);
   await expect(line).toContainText('Needed 4');

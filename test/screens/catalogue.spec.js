@@ -8,7 +8,6 @@ import {
   getDialog,
   getItemSearch,
   openCatalogue,
-  scanFromHome,
   scanWithWedge,
 } from '../support/browser/catalogueActions.js';
 import { test } from '../support/browser/fixtures.js';
@@ -24,6 +23,10 @@ test('the catalogue', async ({ openPhone, sampleLogins }) => {
   await captureScreen(page, 'catalogue/search');
   await getItemSearch(page).fill('zzzz');
   await captureScreen(page, 'catalogue/search-empty');
+  await tapButton(page, 'Clear search');
+  await scanWithWedge(getItemSearch(page), 'WR-105');
+  await captureScreen(page, 'scan/tool-tag');
+  await tapButton(page, 'Close');
   await chooseItem(page, 'CEL-15');
   await captureScreen(page, 'catalogue/item-levels');
   await openTab(page, 'Movements');
@@ -93,8 +96,11 @@ test('scanning from Home in the demo', async ({ openPhone }) => {
   await tapButton(page, 'Scan anything');
   await tapButton(page, 'Turn torch on');
   await captureScreen(page, 'scan/home-scanner');
-  await tapButton(page, 'Close scanner');
-  await scanFromHome(page, 'ISO-15');
+  await setSwitches(page, { isCameraInUse: true });
+  await captureScreen(page, 'scan/camera-error');
+  await setSwitches(page, { isCameraInUse: false });
+  await tapButton(page, 'Try again');
+  await presentBarcode(page, 'ISO-15');
   await getDialog(page, '15mm Isolating Valve').waitFor();
   await captureScreen(page, 'scan/home-item');
   await tapButton(page, 'All levels');

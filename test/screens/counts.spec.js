@@ -11,6 +11,10 @@ import {
 } from '../support/browser/actions.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import {
+  getItemSearch,
+  scanWithWedge,
+} from '../support/browser/catalogueActions.js';
+import {
   enterCount,
   openStartDialog,
   openTake,
@@ -51,7 +55,13 @@ test('Counts in the demo', async ({ openPhone }) => {
   await captureScreen(page, 'counts/sheet-completed');
 });
 
-test('a blind spot count by scanning, offline', async ({ openPhone, firm }) => {
+test('a blind spot count by scanning, offline', async ({
+  openPhone,
+  backend,
+  firm,
+}) => {
+  const retiredItem = { ...firm.otherItem, active: false };
+  await writeRows(backend.pool, firm.company.id, { items: [retiredItem] });
   const page = await openPhone(firm.stores);
   await openTab(page, 'Counts');
   await captureScreen(page, 'counts/list-empty');
@@ -78,6 +88,24 @@ test('a blind spot count by scanning, offline', async ({ openPhone, firm }) => {
   await captureScreen(page, 'counts/spot-scanned');
   await tapButton(page, 'Complete');
   await captureScreen(page, 'counts/spot-complete');
+  await tapButton(page, 'Cancel');
+
+  await tapButton(page, 'Add item');
+  await scanWithWedge(getItemSearch(page.getByRole('dialog')), retiredItem.sku);
+  await captureScreen(page, 'counts/add-item-warning');
+  await tapButton(page, 'Close');
+
+  await setSwitches(page, { hasSignal: true });
+  await waitForEmptyQueue(page);
+  const manager = await createUserClient(backend, firm.manager);
+  const { rows } = await backend.pool.query(
+    'SELECT id FROM stock_takes WHERE company_id = $1',
+    [firm.company.id],
+  );
+  await manager.saveChange('discardStockTake', { id: rows[0].id });
+  await requestPull(page);
+  await getButton(page, 'Back to Counts').waitFor();
+  await captureScreen(page, 'counts/take-gone');
 });
 
 test('conflicts and recounts, with long names', async ({

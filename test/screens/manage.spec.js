@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createCompany } from '../../server/src/companies.js';
+import {
+  createUserClient,
+  createVanChange,
+} from '../../server/test/support/apiClient.js';
 import { writeRows } from '../../server/test/support/firm.js';
 import {
   chooseOption,
@@ -107,7 +111,7 @@ test('a new firm', async ({ openPhone, backend }) => {
   const page = await openPhone(await createEmptyFirm(backend.pool));
   await captureHome(page, 'new-firm');
   await tapButton(page, 'Manage');
-  for (const section of ['Reorders', 'Jobs', 'Fleet']) {
+  for (const section of ['Reorders', 'Requests', 'Tools', 'Jobs', 'Fleet']) {
     await selectManageSection(page, section);
     await captureScreen(page, `manage/empty-${section.toLowerCase()}`);
   }
@@ -150,33 +154,28 @@ test('long names with no signal', async ({ openPhone, backend, firm }) => {
   await captureScreen(page, 'manage/long-on-order');
 });
 
-test('a reorder line that changes once ticked', async ({
+test('a reorder line that changes once ticked, and Jobs without the server', async ({
   openPhone,
   backend,
   firm,
 }) => {
-  const entry = {
-    id: randomUUID(),
-    vanId: firm.van.id,
-    itemId: firm.item.id,
-    status: 'open',
-    createdAt: new Date().toISOString(),
-    qtyOrdered: null,
-    orderedAt: null,
-    orderedBy: null,
-    deliveries: [],
-    settledAt: null,
-  };
-  const writeEntry = qtyNeeded =>
-    writeRows(backend.pool, firm.company.id, {
-      reorders: [{ ...entry, qtyNeeded }],
-    });
-  await writeEntry(3);
+  const engineer = await createUserClient(backend, firm.engineer);
+  const recordUse = qty =>
+    engineer.fetchBody(createVanChange(firm, 'use', qty, { jobRef: 'J-1042' }));
+  await recordUse(3);
   const page = await openPhone(firm.manager);
   await tapButton(page, 'Reorder list');
   await tapButton(page, 'Tick all');
-  await writeEntry(4);
+  await recordUse(1);
   await requestPull(page);
   await page.getByText('Now 4 to order').waitFor();
   await captureScreen(page, 'manage/reorders-changed');
+
+  await page.route('**/jobs*', route => route.abort());
+  await selectManageSection(page, 'Jobs');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'manage/jobs-error');
+  await setSwitches(page, { hasSignal: false });
+  await page.getByRole('searchbox').fill('J-0007');
+  await captureScreen(page, 'manage/jobs-offline');
 });

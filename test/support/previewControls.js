@@ -2,7 +2,7 @@
 import { ABSENCE_TIMEOUT_MS } from '../../src/device/sightingFilter.js';
 
 /**
- * Sets any of `hasSignal`, `hasCamera`, `cameraPermission` and `biometrics` in a
+ * Sets switches such as `hasSignal`, `cameraPermission` and `biometrics` in a
  * Playwright page. dev/stand-ins/phone.js lists the values. They survive a reload.
  */
 export async function setSwitches(page, switches) {
