@@ -94,7 +94,7 @@ export function BarcodeList({ item }) {
       onPress: scanner.openScanner,
     };
   const advice = canLink
-    ? 'You can also link a barcode by scanning it into any item search.'
+    ? 'Scan a new barcode into any item search, and you can link it there.'
     : 'Stores or the office can link a barcode to this item.';
 
   function showScanResult(match) {

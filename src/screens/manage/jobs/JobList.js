@@ -25,8 +25,17 @@ const NO_RECENT_JOBS_STATE = {
   tone: 'neutral',
   title: 'No recent jobs found',
 };
+const OFFLINE_STATE = {
+  ...NO_RECENT_JOBS_STATE,
+  message: 'Older jobs need signal. Look again when you are back in range.',
+};
 
-const getKey = job => job.jobKey;
+function getEmptyState({ hasMore, isOffline }, searchText) {
+  if (hasMore) {
+    return isOffline ? OFFLINE_STATE : NO_RECENT_JOBS_STATE;
+  }
+  return searchText.trim() ? NO_MATCH_STATE : NO_JOBS_STATE;
+}
 
 export function JobList() {
   const [searchText, setSearchText] = useState('');
@@ -35,7 +44,7 @@ export function JobList() {
   const jobs = useRows(selectExistingJobs, feed.rows, useGetNow());
   const openJob = jobs.find(job => job.jobKey === openJobKey);
   const isAwaitingFirstRows = feed.isLoading && jobs.length === 0;
-  const emptyState = searchText.trim() ? NO_MATCH_STATE : NO_JOBS_STATE;
+  const hasFooter = jobs.length > 0 || !(feed.isLoading || feed.isOffline);
 
   function renderJob({ item: job }) {
     return <JobCard job={job} onOpen={setOpenJobKey} />;
@@ -53,11 +62,11 @@ export function JobList() {
       </Toolbar>
       <List
         data={jobs}
-        keyExtractor={getKey}
+        keyExtractor={job => job.jobKey}
         renderItem={renderJob}
         isLoading={isAwaitingFirstRows}
-        empty={feed.hasMore ? NO_RECENT_JOBS_STATE : emptyState}
-        footer={!isAwaitingFirstRows && <OlderEntries feed={feed} />}
+        empty={getEmptyState(feed, searchText)}
+        footer={hasFooter && <OlderEntries feed={feed} />}
       />
       {openJob && (
         <JobPartsDialog job={openJob} onClose={() => setOpenJobKey(null)} />
