@@ -10,7 +10,10 @@
   border: 0;
   color: #111827;
   font:
-    14px/1.35 system-ui,
+    14px/1.35 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
     sans-serif;
 
   :is(h1, h2, p) {

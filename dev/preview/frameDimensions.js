@@ -5,3 +5,30 @@ Object.defineProperties(document.documentElement, {
   clientHeight: { get: () => document.body.clientHeight },
 });
 Object.defineProperty(window, 'visualViewport', { value: null });
+
+// On a phone, an event's page coordinates start at the screen's corner.
+Object.defineProperties(MouseEvent.prototype, {
+  pageX: {
+    get() {
+      return this.clientX - document.body.getBoundingClientRect().left;
+    },
+  },
+  pageY: {
+    get() {
+      return this.clientY - document.body.getBoundingClientRect().top;
+    },
+  },
+});
+
+// On a phone, a covered screen keeps its layout. Here it gets `display: none`, and
+// an `onLayout` of zero would make its tab view unmount the inactive tabs.
+window.ResizeObserver = class extends ResizeObserver {
+  constructor(callback) {
+    super((entries, observer) =>
+      callback(
+        entries.filter(({ target }) => target.checkVisibility()),
+        observer,
+      ),
+    );
+  }
+};

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatQuantity } from '@brimful/rules';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { ChevronRightIcon } from '../theme/icons.js';
@@ -19,7 +19,7 @@ const CHART_THEME = {
   mutedText: colors.textMuted,
   series: [colors.slate],
   typography: {
-    fontFamily: Platform.select({ ios: 'System', default: 'sans-serif' }),
+    fontFamily: 'System',
     axisLabelSize: typography.caption.fontSize,
   },
 };

@@ -1,7 +1,14 @@
 import { useId } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { colors, sizes, spacing, tones } from '../theme/tokens.js';
+import {
+  colors,
+  maxFontScales,
+  sizes,
+  spacing,
+  tones,
+} from '../theme/tokens.js';
+import { GuardedPressable } from './DoubleTapGuard.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
@@ -65,6 +72,7 @@ export function Button({
   compact = false,
   disabled = false,
   busy = false,
+  maxFontScale = maxFontScales.content,
   accessibilityLabel,
   style,
 }) {
@@ -73,7 +81,7 @@ export function Button({
   }
   const palette = disabled ? DISABLED_VARIANT : VARIANTS[variant];
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
@@ -96,6 +104,7 @@ export function Button({
             <Text
               variant={compact ? 'label' : 'bodyStrong'}
               color={palette.text}
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.label}
             >
               {label}
@@ -103,7 +112,7 @@ export function Button({
           </View>
         </>
       )}
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

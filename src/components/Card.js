@@ -1,6 +1,7 @@
 import { Children } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, sizes, spacing } from '../theme/tokens.js';
+import { GuardedPressable } from './DoubleTapGuard.js';
 import { Text } from './Text.js';
 
 /**
@@ -21,14 +22,14 @@ export function Card({
   const bodyStyle = flush ? styles.flushBody : styles.body;
   const content = flush ? addDividers(children) : children;
   const body = onPress ? (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={accessibilityLabel}
       onPress={onPress}
       style={({ pressed }) => [bodyStyle, pressed && styles.pressed]}
     >
       {content}
-    </Pressable>
+    </GuardedPressable>
   ) : (
     <View style={bodyStyle}>{content}</View>
   );

@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '../theme/tokens.js';
 import { CheckMark } from './CheckMark.js';
+import { GuardedPressable } from './DoubleTapGuard.js';
 import { RowContent } from './ListRow.js';
 
 /** Takes RowContent's props. `role` is "checkbox" or "radio". */
@@ -13,7 +14,7 @@ export function ChoiceRow({
   ...contentProps
 }) {
   return (
-    <Pressable
+    <GuardedPressable
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={checked}
@@ -28,7 +29,7 @@ export function ChoiceRow({
         leading={<CheckMark checked={checked} round={role === 'radio'} />}
         {...contentProps}
       />
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

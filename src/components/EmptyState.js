@@ -4,12 +4,14 @@ import { colors, contentColumn, sizes, spacing } from '../theme/tokens.js';
 import { Button } from './Button.js';
 import { IconDisc } from './IconDisc.js';
 import { Text } from './Text.js';
+import { useIsShortScreen } from './useIsShortScreen.js';
 
 /** Says why there is nothing here and what to do next. `action` is Button props. */
 export function EmptyState({ icon = BoxIcon, tone, title, message, action }) {
+  const isShortScreen = useIsShortScreen();
   return (
-    <View style={styles.state}>
-      <IconDisc large icon={icon} tone={tone} />
+    <View style={[styles.state, isShortScreen && styles.shortState]}>
+      <IconDisc large={!isShortScreen} icon={icon} tone={tone} />
       <Text
         role="heading"
         aria-level={2}
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  shortState: { gap: spacing.xs, paddingVertical: 0 },
   title: { marginTop: spacing.sm, textAlign: 'center' },
   message: { textAlign: 'center' },
   action: { marginTop: spacing.sm },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   colors,
   contentColumn,
+  maxFontScales,
   radii,
   shadows,
   spacing,
@@ -9,21 +10,29 @@ import {
 import { Button } from './Button.js';
 import { ButtonRow } from './ButtonRow.js';
 import { Notice } from './Notice.js';
+import { useIsShortScreen } from './useIsShortScreen.js';
 
 /**
  * The fixed bar under a screen's content. `primary` (right, navy) and
  * `secondary` (left, outlined) are Button props; either may be omitted.
  */
 export function Footer({ primary, secondary, error, children }) {
+  const isShortScreen = useIsShortScreen();
+  const buttonProps = {
+    compact: isShortScreen,
+    maxFontScale: maxFontScales.bar,
+  };
   return (
     <View style={styles.footer}>
-      <View style={styles.content}>
+      <View style={[styles.content, isShortScreen && styles.shortContent]}>
         {error ? <Notice tone="danger" message={error} /> : null}
         {children}
         {(primary || secondary) && (
           <ButtonRow>
-            {secondary && <Button variant="outlined" {...secondary} />}
-            {primary && <Button {...primary} />}
+            {secondary && (
+              <Button variant="outlined" {...buttonProps} {...secondary} />
+            )}
+            {primary && <Button {...buttonProps} {...primary} />}
           </ButtonRow>
         )}
       </View>
@@ -44,4 +53,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  shortContent: { paddingVertical: spacing.sm },
 });

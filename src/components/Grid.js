@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     marginHorizontal: -spacing.md / 2,
   },
-  cell: { paddingHorizontal: spacing.md / 2 },
+  cell: { flexGrow: 1, paddingHorizontal: spacing.md / 2 },
 });

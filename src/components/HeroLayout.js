@@ -1,14 +1,19 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import Hero from '../assets/hero.svg';
 import { colors, contentColumn, sizes, spacing } from '../theme/tokens.js';
 import { Text } from './Text.js';
 import { Wordmark } from './Wordmark.js';
-import { useLayoutSize } from './useLayoutSize.js';
 
 const SWEEP_HEIGHT = 44;
-const MIN_HERO_HEIGHT = 220;
+const MIN_HERO_HEIGHT = 190;
+const MAX_HERO_HEIGHT_RATIO = 0.45;
 
 function SweptEdge() {
   return (
@@ -29,10 +34,13 @@ function SweptEdge() {
 /** The page for Welcome and Unlock. `children` are its notices and buttons. */
 export function HeroLayout({ title, message, children }) {
   const insets = useSafeAreaInsets();
-  const [{ height }, handleLayout] = useLayoutSize();
-  const heroHeight = Math.max(MIN_HERO_HEIGHT, Math.round(height * 0.45));
+  const { height } = useWindowDimensions();
+  const maxHeight = Math.max(
+    MIN_HERO_HEIGHT,
+    Math.round(height * MAX_HERO_HEIGHT_RATIO),
+  );
   return (
-    <View style={styles.page} onLayout={handleLayout}>
+    <View style={styles.page}>
       <View style={[styles.statusBar, { height: insets.top }]} />
       <ScrollView
         bounces={false}
@@ -41,7 +49,7 @@ export function HeroLayout({ title, message, children }) {
           { paddingBottom: insets.bottom },
         ]}
       >
-        <View style={{ height: heroHeight }}>
+        <View style={[styles.hero, { maxHeight }]}>
           <View aria-hidden style={StyleSheet.absoluteFill}>
             <Hero width="100%" height="100%" />
           </View>
@@ -68,6 +76,8 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.surface },
   statusBar: { backgroundColor: colors.navy },
   scrollContent: { flexGrow: 1 },
+  // Takes the spare height before the body does, and shrinks to fit the buttons in.
+  hero: { flexGrow: 100, minHeight: MIN_HERO_HEIGHT },
   // Overlaps the body by a point, so that rounding leaves no dark seam.
   sweep: {
     position: 'absolute',

@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from '../theme/tokens.js';
+import { GuardedPressable } from './DoubleTapGuard.js';
 import { Icon } from './Icon.js';
 
 /** `label` is read by screen readers. Set `onDark` over navy, slate or the camera. */
@@ -14,7 +15,7 @@ export function IconButton({
   const enabledColor = onDark ? colors.textOnDark : colors.navy;
   const pressedStyle = onDark ? styles.pressedOnDark : styles.pressed;
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -22,7 +23,7 @@ export function IconButton({
       style={({ pressed }) => [styles.button, style, pressed && pressedStyle]}
     >
       <Icon icon={icon} color={disabled ? colors.textDisabled : enabledColor} />
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

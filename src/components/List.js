@@ -65,6 +65,8 @@ function OfflineLine() {
  * Other props, including `ref`, go to the FlatList.
  *
  * @param {object} [props.empty] EmptyState props.
+ * @param {boolean} [props.hasInputs] Puts the offline line under the rows, so
+ *   that they do not move under a finger when the signal drops.
  * @param {string} [props.error] Shown with a button that calls `onRetry`.
  * @param {() => Promise} [props.onRefresh] Pull to refresh.
  */
@@ -78,6 +80,7 @@ export function List(props) {
     error,
     isLoading,
     isOffline,
+    hasInputs = false,
     onRefresh,
     onRetry = onRefresh,
     contentStyle,
@@ -98,7 +101,9 @@ export function List(props) {
   };
   const hasErrorAboveRows = Boolean(error) && data.length > 0;
   const mayBeStale = isOffline && !isLoading;
-  const hasHeader = mayBeStale || hasErrorAboveRows || header;
+  const hasOfflineHeader = mayBeStale && !hasInputs;
+  const hasOfflineFooter = mayBeStale && hasInputs;
+  const hasHeader = hasOfflineHeader || hasErrorAboveRows || header;
 
   return (
     <FlatList
@@ -115,7 +120,7 @@ export function List(props) {
       ListHeaderComponent={
         hasHeader ? (
           <View style={styles.header}>
-            {mayBeStale && <OfflineLine />}
+            {hasOfflineHeader && <OfflineLine />}
             {hasErrorAboveRows && (
               <Notice tone="danger" message={error} action={retryAction} />
             )}
@@ -133,7 +138,12 @@ export function List(props) {
         />
       }
       ListFooterComponent={
-        footer ? <View style={styles.footer}>{footer}</View> : null
+        footer || hasOfflineFooter ? (
+          <View style={styles.footer}>
+            {footer}
+            {hasOfflineFooter && <OfflineLine />}
+          </View>
+        ) : null
       }
       {...scrollProps}
       {...listProps}

@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChevronRightIcon } from '../theme/icons.js';
 import { colors, sizes, spacing } from '../theme/tokens.js';
+import { GuardedPressable } from './DoubleTapGuard.js';
 import { Icon } from './Icon.js';
 import { IconDisc } from './IconDisc.js';
 import { Text } from './Text.js';
@@ -51,7 +52,7 @@ export function ListRow({
     return <RowContent trailing={trailing} {...contentProps} />;
   }
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={accessibilityLabel}
       onPress={onPress}
@@ -66,7 +67,7 @@ export function ListRow({
         }
         {...contentProps}
       />
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

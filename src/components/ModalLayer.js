@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { SecondTapBlocker } from './DoubleTapGuard.js';
 import { useIsActiveModal } from './ModalQueue.js';
 import { ModalCoveredContext, TabBarContext } from './contexts.js';
 
@@ -21,6 +22,7 @@ function NativeLayer({ label, onClose, children }) {
       onRequestClose={onClose}
     >
       <TabBarContext value={false}>{children}</TabBarContext>
+      <SecondTapBlocker />
     </Modal>
   );
 }

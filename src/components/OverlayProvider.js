@@ -1,4 +1,5 @@
 import { StatusBar } from 'react-native';
+import { DoubleTapGuard } from './DoubleTapGuard.js';
 import { ModalQueueProvider } from './ModalQueue.js';
 import { ToastHost } from './Toast.js';
 
@@ -7,7 +8,7 @@ export function OverlayProvider({ children }) {
   return (
     <ModalQueueProvider>
       <StatusBar barStyle="light-content" />
-      {children}
+      <DoubleTapGuard>{children}</DoubleTapGuard>
       <ToastHost />
     </ModalQueueProvider>
   );

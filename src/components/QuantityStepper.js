@@ -20,7 +20,7 @@ import { Icon } from './Icon.js';
 import { useQuantityInput } from './useQuantityInput.js';
 
 const DIGIT_WIDTH = 11;
-const MIN_INPUT_WIDTH = 56;
+const MIN_INPUT_WIDTH = sizes.touchTarget;
 const MAX_INPUT_WIDTH = 120;
 
 function StepButton({ icon, label, color, disabled, onDark, onPress }) {

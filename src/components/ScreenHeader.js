@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BackIcon } from '../theme/icons.js';
 import {
   colors,
@@ -9,6 +9,7 @@ import {
   sizes,
   spacing,
 } from '../theme/tokens.js';
+import { GuardedPressable } from './DoubleTapGuard.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 import { Wordmark } from './Wordmark.js';
@@ -31,7 +32,7 @@ function TitleAction({ icon, label, onPress }) {
     return <IconButton onDark icon={icon} label={label} onPress={onPress} />;
   }
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       onPress={onPress}
       style={({ pressed }) => [styles.textAction, pressed && styles.pressed]}
@@ -43,7 +44,7 @@ function TitleAction({ icon, label, onPress }) {
       >
         {label}
       </Text>
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChevronDownIcon, CloseIcon } from '../theme/icons.js';
 import { colors, spacing } from '../theme/tokens.js';
+import { GuardedPressable } from './DoubleTapGuard.js';
 import { Field, fieldBoxStyles } from './Field.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
@@ -21,7 +22,7 @@ export function SelectField({
   return (
     <Field label={label} hint={hint} error={error}>
       <View style={styles.row}>
-        <Pressable
+        <GuardedPressable
           role="button"
           aria-label={`${label}: ${text}`}
           onPress={onPress}
@@ -36,7 +37,7 @@ export function SelectField({
             {text}
           </Text>
           <Icon icon={icon} />
-        </Pressable>
+        </GuardedPressable>
         {onClear && value ? (
           <IconButton
             icon={CloseIcon}

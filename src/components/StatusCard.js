@@ -16,11 +16,7 @@ export function StatusCard({ icon, tone, label, value, detail, onPress }) {
   const isCount = typeof value === 'number';
   const valueText = isCount ? formatQuantity(value) : value;
   return (
-    <Card
-      onPress={onPress}
-
-      style={styles.card}
-    >
+    <Card onPress={onPress} style={styles.card}>
       <View
         onLayout={handleLayout}
         style={[styles.figure, isNarrow && styles.narrowFigure]}

@@ -3,12 +3,14 @@ import { parseTypedQuantity } from '@brimful/rules';
 import { CheckIcon, CloseIcon } from '../theme/icons.js';
 import { colors, radii, sizes, spacing, tones } from '../theme/tokens.js';
 import { CheckMark } from './CheckMark.js';
+import { GuardedPressable } from './DoubleTapGuard.js';
 import { FieldError } from './Field.js';
 import { Icon } from './Icon.js';
 import { QuantityStepper } from './QuantityStepper.js';
 import { Text } from './Text.js';
 
-const MIN_DETAILS_WIDTH = 92;
+const MIN_DETAILS_WIDTH = 68;
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 function TickStrip({ label, ticked, onPress }) {
   const stripStyle = [styles.strip, ticked && styles.tickedStrip];
@@ -41,14 +43,26 @@ function TickStrip({ label, ticked, onPress }) {
 
 function RemoveStrip({ label, onPress }) {
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={`Remove ${label}`}
       onPress={onPress}
       style={({ pressed }) => [styles.strip, pressed && styles.pressed]}
     >
       <Icon icon={CloseIcon} color={colors.slate} />
-    </Pressable>
+    </GuardedPressable>
+  );
+}
+
+function Subtitles({ texts, inline }) {
+  return (
+    <View style={inline && styles.inlineSubtitles}>
+      {texts.filter(Boolean).map(text => (
+        <Text key={text} variant="detail" muted style={styles.subtitle}>
+          {text}
+        </Text>
+      ))}
+    </View>
   );
 }
 
@@ -56,12 +70,13 @@ function RemoveStrip({ label, onPress }) {
  * A line of a count, check or load. With `onToggleTick` the strip is a
  * checkbox; without, it only shows `ticked`, which defaults to whether the row
  * holds a quantity. With `onRemove` the strip is a button that removes the line.
- * `children` (tags, an unsent mark) go under `detail`, and `footer` across the
- * row. Other props, including `ref`, go to the QuantityStepper.
+ * `note` follows `subtitle`, `children` go under `detail`, and `footer` goes
+ * across the row. Other props, including `ref`, go to the QuantityStepper.
  */
 export function StepperRow({
   title,
   subtitle,
+  note,
   detail,
   value,
   unit,
@@ -75,7 +90,9 @@ export function StepperRow({
   footer,
   ...stepperProps
 }) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_REGULAR_WINDOW_WIDTH;
+  const subtitles = <Subtitles texts={[subtitle, note]} inline={isNarrow} />;
   const parsed = parseTypedQuantity(value, unit);
   const message = parsed.error ?? error;
   return (
@@ -89,20 +106,20 @@ export function StepperRow({
           onPress={readOnly ? undefined : onToggleTick}
         />
       )}
-      <View style={styles.body}>
-        <Text variant="bodyStrong">{title}</Text>
+      <View style={[styles.body, isNarrow && styles.narrowBody]}>
+        <View>
+          <Text variant="bodyStrong">{title}</Text>
+          {isNarrow && subtitles}
+        </View>
         <View style={styles.columns}>
           <View
             style={[
               styles.details,
+              isNarrow && styles.narrowDetails,
               { flexBasis: MIN_DETAILS_WIDTH * fontScale },
             ]}
           >
-            {subtitle ? (
-              <Text variant="detail" muted>
-                {subtitle}
-              </Text>
-            ) : null}
+            {!isNarrow && subtitles}
             {detail ? <Text variant="label">{detail}</Text> : null}
             {children}
           </View>
@@ -115,9 +132,11 @@ export function StepperRow({
               readOnly={readOnly}
               {...stepperProps}
             />
-            <Text variant="caption" muted>
-              {unit}
-            </Text>
+            {(!isNarrow || unit !== 'each') && (
+              <Text variant="caption" muted>
+                {unit}
+              </Text>
+            )}
           </View>
         </View>
         <FieldError message={message} />
@@ -173,8 +192,16 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  narrowBody: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
+  inlineSubtitles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+  },
+  subtitle: { maxWidth: '100%' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   details: { flexGrow: 1, gap: spacing.xxs },
+  narrowDetails: { justifyContent: 'center' },
   quantity: { alignItems: 'center', marginLeft: 'auto' },
   header: {
     flexDirection: 'row',

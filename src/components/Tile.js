@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../theme/tokens.js';
+import { GuardedPressable } from './DoubleTapGuard.js';
 import { Text } from './Text.js';
 
 const PICTURE_SIZE = 72;
@@ -7,7 +8,7 @@ const PICTURE_SIZE = 72;
 /** A Home shortcut. `picture` is a component from assets/tiles/index.js. */
 export function Tile({ picture: Picture, label, onPress }) {
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       aria-label={label}
       onPress={onPress}
@@ -19,7 +20,7 @@ export function Tile({ picture: Picture, label, onPress }) {
       <Text variant="label" style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+    </GuardedPressable>
   );
 }
 

@@ -9,28 +9,38 @@ import {
   spacing,
   tones,
 } from '../theme/tokens.js';
+import { GuardedPressable } from './DoubleTapGuard.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { TONE_ICONS } from './toneIcons.js';
 
 const VISIBLE_MS = 3000;
 const DANGER_VISIBLE_MS = 6000;
+const FOOTER_CLEARANCE = sizes.button + 3 * spacing.md;
+const MAX_SUCCESS_DETAIL_LINES = 2;
 
 function ToastCard({ message, detail, tone }) {
   const { foreground } = tones[tone];
   return (
-    <View role="status" style={styles.toast}>
+    // A tap dismisses it, and must not reach a control that it hides.
+    <GuardedPressable role="status" onPress={hideToast} style={styles.toast}>
       <View style={[styles.strip, { backgroundColor: foreground }]} />
       <Icon icon={TONE_ICONS[tone]} color={foreground} />
       <View style={styles.body}>
         <Text variant="bodyStrong">{message}</Text>
         {detail ? (
-          <Text variant="detail" muted>
+          <Text
+            variant="detail"
+            muted
+            numberOfLines={
+              tone === 'success' ? MAX_SUCCESS_DETAIL_LINES : undefined
+            }
+          >
             {detail}
           </Text>
         ) : null}
       </View>
-    </View>
+    </GuardedPressable>
   );
 }
 
@@ -40,6 +50,7 @@ function renderToast({ isVisible, props }) {
 
 const TOAST_CONFIG = { card: renderToast };
 
+/** Shows toasts above the tab bar and any Footer, so that they hide no fixed control. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
@@ -47,7 +58,9 @@ export function ToastHost() {
       type="card"
       config={TOAST_CONFIG}
       swipeable={false}
-      topOffset={insets.top + spacing.xxl}
+      position="bottom"
+      bottomOffset={insets.bottom + sizes.tabBar + FOOTER_CLEARANCE}
+      keyboardOffset={FOOTER_CLEARANCE}
     />
   );
 }
@@ -68,15 +81,15 @@ export function hideToast() {
 }
 
 const styles = StyleSheet.create({
-  // Touches pass through, so that a toast never blocks the Back button.
   toast: {
-    pointerEvents: 'none',
     width: '92%',
     maxWidth: sizes.dialogMaxWidth,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.sm,
+    borderWidth: sizes.border,
+    borderColor: colors.divider,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,

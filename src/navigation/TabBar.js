@@ -1,5 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../components/index.js';
+import { useCameraStatus } from '../device/useCameraStatus.js';
+import { ScanAnythingButton } from '../screens/scan/ScanAnythingButton.js';
 import {
   colors,
   contentColumn,
@@ -26,18 +28,33 @@ function TabButton({ name, isSelected, onPress }) {
       >
         <Icon
           icon={icon}
-          color={isSelected ? colors.textOnDark : colors.textMuted}
+          color={isSelected ? colors.navy : colors.textMuted}
+          strokeWidth={isSelected ? 2.5 : 2}
         />
       </View>
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={isSelected ? colors.navy : colors.textMuted}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={maxFontScales.bar}
       >
         {name}
       </Text>
     </Pressable>
+  );
+}
+
+/** Keeps its width while the camera is being checked, so that the tabs do not shift. */
+function ScanSlot() {
+  const status = useCameraStatus({ isLaunching: true });
+  if (status === 'refused' || status === 'noCamera') {
+    return null;
+  }
+  return (
+    <View style={styles.scanSlot}>
+      <ScanAnythingButton />
+    </View>
   );
 }
 
@@ -53,17 +70,20 @@ export function TabBar({ state, navigation, insets }) {
         },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => (
-          <TabButton
-            key={key}
-            name={name}
-            isSelected={index === state.index}
-            onPress={() =>
-              navigation.navigate(name, undefined, { merge: true })
-            }
-          />
-        ))}
+      <View style={styles.row}>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map(({ key, name }, index) => (
+            <TabButton
+              key={key}
+              name={name}
+              isSelected={index === state.index}
+              onPress={() =>
+                navigation.navigate(name, undefined, { merge: true })
+              }
+            />
+          ))}
+        </View>
+        <ScanSlot />
       </View>
     </View>
   );
@@ -75,7 +95,13 @@ const styles = StyleSheet.create({
     borderTopWidth: sizes.border,
     borderTopColor: colors.divider,
   },
-  tabs: { ...contentColumn, flexDirection: 'row' },
+  row: {
+    ...contentColumn,
+    minHeight: sizes.tabBar,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  tabs: { flex: 1, flexDirection: 'row' },
   tab: {
     flex: 1,
     alignItems: 'center',
@@ -85,9 +111,14 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: colors.pressed },
   pill: {
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
-  selectedPill: { backgroundColor: colors.navy },
+  selectedPill: { backgroundColor: colors.pressed },
+  scanSlot: {
+    width: sizes.roundButton,
+    marginLeft: spacing.xs,
+    marginRight: spacing.sm,
+  },
 });

@@ -52,7 +52,8 @@ export const radii = { sm: 6, md: 10, card: 12, lg: 16, header: 28, pill: 999 };
 export const sizes = {
   touchTarget: 48,
   button: 55,
-  floatingButton: 64,
+  roundButton: 52,
+  tabBar: 64,
   iconSmall: 16,
   icon: 22,
   iconLarge: 32,

@@ -16,7 +16,7 @@ import { useDeferredRows } from '../shared/useRowsWhileFocused.js';
 const CHARTS_BY_ROLE = {
   engineer: {
     title: 'Parts used',
-    subtitle: 'Lines put on jobs, last 7 days',
+    subtitle: 'Entries a day, last 7 days',
     emptyMessage: 'Parts used from this van will show here, day by day.',
     selectBars: selectVanUseBars,
     destination: toTab('Van', { section: 'history' }),

@@ -1,13 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import {
-  FLOATING_BUTTON_CLEARANCE,
-  Screen,
-  useRefreshControl,
-} from '../../components/index.js';
+import { Screen, useRefreshControl } from '../../components/index.js';
 import { useCurrentUser, useRefresh } from '../../store/index.js';
 import { colors, contentColumn, spacing } from '../../theme/tokens.js';
 import { AreaLinks } from '../more/AreaLinks.js';
-import { ScanAnythingButton } from '../scan/ScanAnythingButton.js';
 import { HomeChart } from './HomeChart.js';
 import { CompanyBar, Greeting, TILE_OVERLAP } from './HomeHeader.js';
 import { HomeTiles } from './HomeTiles.js';
@@ -39,7 +34,6 @@ export function HomeScreen() {
           <AreaLinks />
         </View>
       </ScrollView>
-      <ScanAnythingButton />
     </Screen>
   );
 }
@@ -58,6 +52,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginTop: -TILE_OVERLAP,
     paddingHorizontal: spacing.lg,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+    paddingBottom: spacing.lg,
   },
 });

@@ -104,7 +104,7 @@ function OpenTakesCard() {
   const openTakes = useRows(selectTakes).filter(take => take.status === 'open');
   return (
     <LinkedStatusCard
-      label="Open takes"
+      label="Open counts"
       icon={CountIcon}
       value={openTakes.length}
       detail={openTakes.length > 0 ? 'Being counted' : 'None in progress'}

@@ -42,6 +42,7 @@ export function MoreScreen({ navigation }) {
           subtitle={`${ROLE_LABELS[role]}\n${company.name}`}
         />
       </Card>
+      {demoRole && <DemoSettings />}
       <AreaLinks />
       <CameraRefusalNotice />
 
@@ -54,7 +55,7 @@ export function MoreScreen({ navigation }) {
         <ChangeCard key={change.id} change={change} />
       ))}
 
-      {demoRole ? <DemoSettings /> : <AccountSettings />}
+      {!demoRole && <AccountSettings />}
     </Screen>
   );
 }

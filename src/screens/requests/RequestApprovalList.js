@@ -24,7 +24,7 @@ const EMPTY_STATE = {
 /** A manager's list of open requests, grouped by their next step. */
 export function RequestApprovalList() {
   const requests = useRows(selectOpenRequests);
-  const { changeStatus, isLocked, dialog } = useStatusChange();
+  const { changeStatus, dialog } = useStatusChange();
   const renderRequest = useCallback(
     ({ item: request, index }) => (
       <View style={styles.row}>
@@ -38,13 +38,12 @@ export function RequestApprovalList() {
               compact
               request={request}
               changeStatus={changeStatus}
-              isLocked={isLocked}
             />
           }
         />
       </View>
     ),
-    [requests, changeStatus, isLocked],
+    [requests, changeStatus],
   );
   return (
     <>

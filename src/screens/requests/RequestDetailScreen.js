@@ -17,11 +17,11 @@ import { StatusButtons } from './StatusButtons.js';
 import { useStatusChange } from './useStatusChange.js';
 
 function StatusFooter({ request }) {
-  const { dialog, ...buttonProps } = useStatusChange();
+  const { changeStatus, dialog } = useStatusChange();
   return (
     <>
       <Footer>
-        <StatusButtons request={request} {...buttonProps} />
+        <StatusButtons request={request} changeStatus={changeStatus} />
       </Footer>
       {dialog}
     </>

@@ -1,10 +1,8 @@
 import { describeItemQuantity, parseTypedQuantity } from '@brimful/rules';
-import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { shallow } from 'zustand/vanilla/shallow';
 import { Card, Footer, Screen, showToast } from '../../components/index.js';
 import { useRow, useSave } from '../../store/index.js';
-import { useLeaveGuard } from '../shared/useLeaveGuard.js';
+import { useFormDraft } from '../shared/useFormDraft.js';
 import { RequestFields } from './RequestFields.js';
 
 const RAISE_MODE = {
@@ -33,12 +31,13 @@ export function RequestFormScreen({ navigation, route }) {
   const { requestId, itemId } = route.params ?? {};
   const mode = requestId ? EDIT_MODE : RAISE_MODE;
   const request = useRow('requests', requestId);
-  const [initialValues] = useState(() => getInitialValues(request, itemId));
-  const [values, setValues] = useState(initialValues);
+  const draft = useFormDraft(
+    `request/${requestId ?? itemId ?? 'new'}`,
+    getInitialValues(request, itemId),
+  );
+  const { values, setValues, hasEdits, leaveScreen } = draft;
   const item = useRow('items', values.itemId);
   const { save, createId, problem, fieldErrors, clearErrors } = useSave();
-  const hasEdits = !shallow(values, initialValues);
-  const { dialog, leaveScreen } = useLeaveGuard(hasEdits);
 
   function handleChange(edits) {
     clearErrors();
@@ -56,7 +55,11 @@ export function RequestFormScreen({ navigation, route }) {
     const { quantityText, ...fields } = values;
     const qty = parseTypedQuantity(quantityText, item?.unit ?? '').quantity;
     const id = requestId ?? createId();
-    const { isSaved } = await save(mode.command, { id, qty, ...fields });
+    const { isSaved } = await save(
+      mode.command,
+      { id, qty, ...fields },
+      { clearDraft: draft.key },
+    );
     if (isSaved) {
       leaveScreen();
       showToast(mode.successMessage, {
@@ -71,12 +74,13 @@ export function RequestFormScreen({ navigation, route }) {
       onBack={navigation.goBack}
       footer={
         <Footer
-          error={problem?.field ? null : problem?.detail}
+          error={problem?.field ? null : (problem?.detail ?? draft.error)}
           secondary={{ label: 'Cancel', onPress: navigation.goBack }}
           primary={{ label: mode.submitLabel, onPress: handleSubmit }}
         />
       }
     >
+      {draft.restoredNotice}
       <Card>
         <RequestFields
           item={item}
@@ -85,7 +89,7 @@ export function RequestFormScreen({ navigation, route }) {
           onChange={handleChange}
         />
       </Card>
-      {dialog}
+      {draft.leaveDialog}
     </Screen>
   );
 }

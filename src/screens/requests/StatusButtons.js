@@ -1,5 +1,4 @@
 import { REQUEST_TRANSITIONS } from '@brimful/rules';
-import { StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '../../components/index.js';
 import { useRow } from '../../store/index.js';
 
@@ -11,12 +10,12 @@ const BUTTONS = [
   { status: 'fulfilled', label: 'Mark fulfilled' },
 ];
 
-/** The next statuses of `request`. `changeStatus` and `isLocked` come from useStatusChange. */
-export function StatusButtons({ request, changeStatus, isLocked, compact }) {
+/** The next statuses of `request`. `changeStatus` comes from useStatusChange. */
+export function StatusButtons({ request, changeStatus, compact }) {
   const item = useRow('items', request.itemId);
   const nextStatuses = REQUEST_TRANSITIONS[request.status];
   return (
-    <ButtonRow style={isLocked && styles.locked}>
+    <ButtonRow>
       {BUTTONS.filter(({ status }) => nextStatuses.includes(status)).map(
         ({ status, label, variant }) => (
           <Button
@@ -32,8 +31,3 @@ export function StatusButtons({ request, changeStatus, isLocked, compact }) {
     </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  // Unlike `disabled`, this does not make every button in a list flash grey.
-  locked: { pointerEvents: 'none' },
-});

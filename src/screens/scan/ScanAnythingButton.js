@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { canAccessArea } from '@brimful/rules';
-import { FloatingButton } from '../../components/index.js';
+import { RoundButton } from '../../components/index.js';
 import { useCurrentUser } from '../../store/index.js';
 import { ScanIcon } from '../../theme/icons.js';
 import { ItemScanner } from '../shared/ItemScanner.js';
@@ -8,7 +8,7 @@ import { useScanner } from '../shared/useScanner.js';
 import { ToolBookingDialog } from '../tools/ToolBookingDialog.js';
 import { ScannedItemDialog } from './ScannedItemDialog.js';
 
-/** Home's round button, which floats over its parent and scans an item or a tool. */
+/** The tab bar's round button, which scans an item or a tool. */
 export function ScanAnythingButton() {
   const { role } = useCurrentUser();
   const { isOffered, isOpen, openScanner, closeScanner } = useScanner({
@@ -20,7 +20,7 @@ export function ScanAnythingButton() {
   return (
     <>
       {isOffered && (
-        <FloatingButton
+        <RoundButton
           icon={ScanIcon}
           label="Scan anything"
           onPress={openScanner}

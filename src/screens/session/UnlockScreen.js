@@ -14,7 +14,10 @@ import { getBiometryIcon } from './biometry.js';
 export function UnlockScreen() {
   const { unlockSession, signIn, biometry, error } = useSession();
   return (
-    <HeroLayout title="Welcome back" message="Brimful is locked.">
+    <HeroLayout
+      title="Welcome back"
+      message={error ? null : 'Brimful is locked.'}
+    >
       {error && <Notice tone="warning" message={error} />}
       <Card onPress={unlockSession} style={styles.tile}>
         <View style={styles.tileContent}>
@@ -30,7 +33,7 @@ export function UnlockScreen() {
 }
 
 const styles = StyleSheet.create({
-  tile: { alignSelf: 'center', marginBottom: spacing.md },
+  tile: { alignSelf: 'center' },
   tileContent: {
     alignItems: 'center',
     gap: spacing.sm,

@@ -16,7 +16,7 @@ export function WelcomeScreen() {
         onPress={() => openDemo('manager')}
       />
       <Text variant="detail" muted>
-        No account? Your office sets one up for you.
+        No account? Your office sets one up.
       </Text>
     </HeroLayout>
   );

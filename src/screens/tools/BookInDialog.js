@@ -1,12 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   CardHeader,
+  ChoiceRow,
   Dialog,
   Field,
-  SegmentedSwitch,
   TextField,
 } from '../../components/index.js';
 import { useCurrentUser, useDraft, useRow } from '../../store/index.js';
+import { colors, radii, spacing } from '../../theme/tokens.js';
 import { useToolSave } from './useToolSave.js';
 
 const USABLE_QUESTION = 'Can it still be used?';
@@ -19,7 +21,7 @@ export function BookInDialog({ tool, onClose }) {
   const user = useCurrentUser();
   const holder = useRow('users', tool.holderId);
   const [usable, setUsable] = useState(null);
-  const draftKey = `tool-fault:${tool.loanId}`;
+  const draftKey = `tool-fault/${tool.loanId}`;
   const [fault, setFault] = useDraft(draftKey, '');
   const { saveAndClose, fieldErrors, clearErrors, getDialogError } =
     useToolSave(tool, onClose, draftKey);
@@ -64,12 +66,22 @@ export function BookInDialog({ tool, onClose }) {
         }
       />
       <Field label={USABLE_QUESTION} error={fieldErrors.usable}>
-        <SegmentedSwitch
-          label={USABLE_QUESTION}
-          options={USABLE_OPTIONS}
-          value={usable}
-          onChange={handleUsableChange}
-        />
+        <View
+          role="radiogroup"
+          aria-label={USABLE_QUESTION}
+          style={styles.options}
+        >
+          {USABLE_OPTIONS.map(({ value, label }) => (
+            <View key={label} style={styles.option}>
+              <ChoiceRow
+                role="radio"
+                title={label}
+                checked={value === usable}
+                onPress={() => handleUsableChange(value)}
+              />
+            </View>
+          ))}
+        </View>
       </Field>
       {usable === false && (
         <TextField
@@ -86,3 +98,13 @@ export function BookInDialog({ tool, onClose }) {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', gap: spacing.sm },
+  option: {
+    flex: 1,
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceTint,
+    overflow: 'hidden',
+  },
+});

@@ -3,7 +3,7 @@ import { useDraft } from '../../store/index.js';
 import { useToolSave } from './useToolSave.js';
 
 export function FlagDialog({ tool, onClose }) {
-  const draftKey = `tool-flag:${tool.id}`;
+  const draftKey = `tool-flag/${tool.id}`;
   const [note, setNote] = useDraft(draftKey, '');
   const { saveAndClose, fieldErrors, clearErrors, getDialogError } =
     useToolSave(tool, onClose, draftKey);

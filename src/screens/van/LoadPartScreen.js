@@ -1,16 +1,15 @@
-import { useState } from 'react';
 import { Screen } from '../../components/index.js';
 import { useRow } from '../../store/index.js';
-import { useLeaveGuard } from '../shared/useLeaveGuard.js';
+import { useFormDraft } from '../shared/useFormDraft.js';
 import { LoadForm } from './load/LoadForm.js';
 import { createPartLine } from './parts/partLines.js';
 
 export function LoadPartScreen({ navigation, route }) {
   const { vanId, itemId, packSize = 1 } = route.params;
   const van = useRow('vans', vanId);
-  const [initialLines] = useState([createPartLine(itemId, packSize)]);
-  const [lines, setLines] = useState(initialLines);
-  const { dialog, leaveScreen } = useLeaveGuard(lines !== initialLines);
+  const draft = useFormDraft(`van-load-part/${vanId}/${itemId}`, {
+    lines: [createPartLine(itemId, packSize)],
+  });
 
   return (
     <Screen
@@ -20,11 +19,11 @@ export function LoadPartScreen({ navigation, route }) {
     >
       <LoadForm
         vanId={vanId}
-        lines={lines}
-        setLines={setLines}
-        onSaved={leaveScreen}
+        draft={draft}
+        header={draft.restoredNotice}
+        onSaved={draft.leaveScreen}
       />
-      {dialog}
+      {draft.leaveDialog}
     </Screen>
   );
 }

@@ -1,21 +1,16 @@
-import { useState } from 'react';
 import { Screen } from '../../components/index.js';
 import { useRow } from '../../store/index.js';
-import { useLeaveGuard } from '../shared/useLeaveGuard.js';
+import { useFormDraft } from '../shared/useFormDraft.js';
 import { PartsUsedForm } from './parts/PartsUsedForm.js';
 import { createPartLine } from './parts/partLines.js';
 
 export function UsePartScreen({ navigation, route }) {
   const { vanId, itemId, packSize = 1 } = route.params;
   const van = useRow('vans', vanId);
-  const [initialForm] = useState({
+  const draft = useFormDraft(`van-use-part/${vanId}/${itemId}`, {
     jobRef: '',
-    lines: itemId ? [createPartLine(itemId, packSize)] : [],
+    lines: [createPartLine(itemId, packSize)],
   });
-  const [form, setForm] = useState(initialForm);
-  const { dialog, leaveScreen } = useLeaveGuard(
-    form.jobRef !== '' || form.lines !== initialForm.lines,
-  );
 
   return (
     <Screen
@@ -25,11 +20,11 @@ export function UsePartScreen({ navigation, route }) {
     >
       <PartsUsedForm
         vanId={vanId}
-        form={form}
-        setForm={setForm}
-        onSaved={leaveScreen}
+        draft={draft}
+        header={draft.restoredNotice}
+        onSaved={draft.leaveScreen}
       />
-      {dialog}
+      {draft.leaveDialog}
     </Screen>
   );
 }

@@ -11,3 +11,8 @@ export function formatBoxQuantity({ item, inBox, fullQty }) {
     ? formatItemQuantity(item, inBox)
     : `${formatQuantity(inBox)} of ${formatItemQuantity(item, fullQty)}`;
 }
+
+/** Returns "4 of 6 in box". A no-break space keeps the last two words together. */
+export function describeBoxQuantity(line) {
+  return `${formatBoxQuantity(line)} in\u00a0box`;
+}

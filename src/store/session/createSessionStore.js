@@ -152,7 +152,12 @@ export function createSessionStore({ device, createDemo, clock }) {
       set(
         status === 'enabled'
           ? { isUnlockOn, isUnlockOffered: false }
-          : { error: status === 'cancelled' ? null : UNLOCK_MESSAGES.failed },
+          : {
+              error:
+                status === 'cancelled'
+                  ? null
+                  : SESSION_MESSAGES.unlockNotEnabled,
+            },
       );
     }
 

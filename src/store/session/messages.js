@@ -3,6 +3,7 @@ export const SESSION_MESSAGES = {
   signInFailed: 'Signing in did not finish. Check your signal and try again.',
   storageFailed:
     'Brimful could not use this phone’s storage. Free up some space and try again.',
+  unlockNotEnabled: 'Unlock could not be turned on. Try again.',
   expired:
     'You have been signed out. Sign in again: anything not yet sent is still on this phone.',
 };
@@ -13,6 +14,6 @@ export const UNLOCK_MESSAGES = {
   lockedOut: 'Too many tries. Wait a moment, or sign in with your email.',
   invalidated:
     'The faces or fingerprints on this phone have changed. Sign in with your email.',
-  failed: 'That did not work. Try again.',
+  failed: 'Brimful did not unlock. Try again, or sign in with your email.',
   empty: 'Sign in with your email to carry on.',
 };

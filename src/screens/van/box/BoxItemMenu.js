@@ -55,7 +55,7 @@ export function BoxItemMenu({ vanId, itemId, onClose }) {
       )}
       <ListRow
         icon={CatalogueIcon}
-        title="See stock elsewhere"
+        title="See stock levels"
         onPress={() => openScreen('ItemDetail', { itemId })}
       />
     </Dialog>

@@ -55,23 +55,25 @@ export const BoxRow = memo(function BoxRow({
             </Text>
           }
         />
-        {fullQty !== null && (
-          <ProgressBar
-            label="Share of full level"
-            value={inBox}
-            max={fullQty}
-          />
-        )}
         <View style={styles.footer}>
-          <View style={styles.tags}>
-            <StockTag fullQty={fullQty} shortfall={shortfall} />
-            {onOrder > 0 && (
-              <Tag
-                tone="info"
-                label={`${formatItemQuantity(item, onOrder)} on order`}
+          <View style={styles.status}>
+            {fullQty !== null && (
+              <ProgressBar
+                label="Share of full level"
+                value={inBox}
+                max={fullQty}
               />
             )}
-            {isUnsent && <UnsentMark />}
+            <View style={styles.tags}>
+              <StockTag fullQty={fullQty} shortfall={shortfall} />
+              {onOrder > 0 && (
+                <Tag
+                  tone="info"
+                  label={`${formatItemQuantity(item, onOrder)} on order`}
+                />
+              )}
+              {isUnsent && <UnsentMark />}
+            </View>
           </View>
           <View style={styles.buttons}>
             <IconButton
@@ -95,13 +97,14 @@ export const BoxRow = memo(function BoxRow({
 });
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  tags: {
-    flexGrow: 1,
-    flexBasis: '40%',
+  footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.xs,
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: -spacing.xs,
   },
+  status: { flexGrow: 1, flexBasis: '36%', gap: spacing.sm },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   buttons: { flexDirection: 'row', gap: spacing.xs, marginLeft: 'auto' },
 });

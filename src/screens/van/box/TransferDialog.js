@@ -8,7 +8,7 @@ import {
   showToast,
 } from '../../../components/index.js';
 import { useSave } from '../../../store/index.js';
-import { formatBoxQuantity } from '../formatBoxQuantity.js';
+import { describeBoxQuantity } from '../formatBoxQuantity.js';
 
 const TRANSFER_KINDS = {
   return: {
@@ -88,10 +88,7 @@ export function TransferDialog({
       onClose={onClose}
       overlay={isPicking && renderPicker(() => setIsPicking(false))}
     >
-      <CardHeader
-        title={item.name}
-        subtitle={`In box: ${formatBoxQuantity(line)}`}
-      />
+      <CardHeader title={item.name} subtitle={describeBoxQuantity(line)} />
       <QuantityField
         label="Quantity"
         unit={item.unit}

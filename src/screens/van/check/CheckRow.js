@@ -32,6 +32,7 @@ export const CheckRow = memo(function CheckRow({
     <StepperRow
       title={item.name}
       subtitle={item.sku}
+      note={inBox !== fullQty && `Box says ${formatItemQuantity(item, inBox)}`}
       detail={`Needs ${formatItemQuantity(item, fullQty)}`}
       unit={item.unit}
       value={text}
@@ -46,11 +47,6 @@ export const CheckRow = memo(function CheckRow({
         )
       }
     >
-      {inBox !== fullQty && (
-        <Text variant="detail" muted>
-          Box says {formatItemQuantity(item, inBox)}
-        </Text>
-      )}
       {isShort && (
         <Tag
           tone="warning"

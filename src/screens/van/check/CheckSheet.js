@@ -97,6 +97,7 @@ export function CheckSheet({ vanId, draft, isRepeat }) {
       {blockingLines.length > 0 ? (
         <List
           key="blocking"
+          hasInputs
           data={blockingLines}
           renderItem={renderLine}
           header={COLUMN_HEADER}
@@ -112,6 +113,7 @@ export function CheckSheet({ vanId, draft, isRepeat }) {
       ) : (
         <List
           key="all"
+          hasInputs
           data={lines}
           renderItem={renderLine}
           header={

@@ -55,7 +55,7 @@ export function MatchBoxNotice({ check }) {
     <>
       <Notice
         title={`${formatCount(lines.length, 'item differs', 'items differ')} from the box`}
-        message="Reorders and Load to full go by the box."
+        message="Correct the box so that the right parts are reordered and loaded."
         action={{
           label: 'Correct box to match',
           onPress: () => setIsConfirming(true),

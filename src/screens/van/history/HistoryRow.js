@@ -66,51 +66,49 @@ export const HistoryRow = memo(function HistoryRow({
 
   return (
     <Card>
-      <View
-        role="group"
-        aria-label={`${itemName}: ${action}`}
-        style={styles.row}
-      >
-        <IconDisc {...DISCS_BY_KIND[event.kind]} />
-        <View style={styles.body}>
-          <Text variant="bodyStrong">{itemName}</Text>
-          <Text
-            muted={Boolean(correction)}
-            style={correction && styles.superseded}
-          >
-            {action}
-          </Text>
-          {correction && (
-            <Tag tone="warning" icon={EditIcon} label={correction} />
-          )}
-          {original && (
-            <Tag
-              icon={LinkIcon}
-              label={`Original: ${formatEventTime(original)}`}
-            />
-          )}
-          <View style={styles.footer}>
-            <View style={styles.attribution}>
-              <Text variant="detail" muted>
-                {authorName}
-              </Text>
-              <Text variant="detail" muted>
-                {formatEventTime(event)}
-              </Text>
-              {isUnsent && <UnsentMark />}
-            </View>
-            {isOnPhone && canCorrectEvent(user, event) && (
-              <Button
-                compact
-                variant="plain"
-                icon={EditIcon}
-                label="Correct"
-                accessibilityLabel={`Correct: ${itemName}, ${action}`}
-                onPress={() => onCorrect(event)}
-                style={styles.correctButton}
+      <View role="group" aria-label={`${itemName}: ${action}`}>
+        <View style={styles.row}>
+          <IconDisc {...DISCS_BY_KIND[event.kind]} />
+          <View style={styles.body}>
+            <Text variant="bodyStrong">{itemName}</Text>
+            <Text
+              muted={Boolean(correction)}
+              style={correction && styles.superseded}
+            >
+              {action}
+            </Text>
+            {correction && (
+              <Tag tone="warning" icon={EditIcon} label={correction} />
+            )}
+            {original && (
+              <Tag
+                icon={LinkIcon}
+                label={`Original: ${formatEventTime(original)}`}
               />
             )}
           </View>
+        </View>
+        <View style={styles.footer}>
+          <View style={styles.attribution}>
+            <Text variant="label" muted style={styles.author}>
+              {authorName}
+            </Text>
+            <Text variant="detail" muted>
+              {formatEventTime(event)}
+            </Text>
+            {isUnsent && <UnsentMark />}
+          </View>
+          {isOnPhone && canCorrectEvent(user, event) && (
+            <Button
+              compact
+              variant="plain"
+              icon={EditIcon}
+              label="Correct"
+              accessibilityLabel={`Correct: ${itemName}, ${action}`}
+              onPress={() => onCorrect(event)}
+              style={styles.correctButton}
+            />
+          )}
         </View>
       </View>
     </Card>
@@ -121,7 +119,23 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   body: { flex: 1, gap: spacing.xs },
   superseded: { textDecorationLine: 'line-through' },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
-  attribution: { flexGrow: 1, flexBasis: '45%' },
-  correctButton: { marginRight: -spacing.md, marginBottom: -spacing.sm },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginTop: spacing.md,
+  },
+  attribution: {
+    flexGrow: 1,
+    flexBasis: '58%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+  },
+  author: { maxWidth: '100%' },
+  correctButton: {
+    marginLeft: 'auto',
+    marginRight: -spacing.md,
+    marginVertical: -spacing.md,
+  },
 });

@@ -1,29 +1,37 @@
 import { useState } from 'react';
 import { SegmentedSwitch } from '../../../components/index.js';
 import { useDraft } from '../../../store/index.js';
-import { EMPTY_PARTS_USED, PartsUsedForm } from '../parts/PartsUsedForm.js';
+import { PartsUsedForm } from '../parts/PartsUsedForm.js';
 import { LoadForm } from './LoadForm.js';
 import { LoadSummaryCard } from './LoadSummaryCard.js';
 
-const NO_LINES = [];
+const EMPTY_LOAD = { lines: [] };
+const EMPTY_PARTS_USED = { jobRef: '', lines: [] };
 
-function appendLineCount(label, lines) {
+/** Returns the `draft` that PartsForm takes. */
+function usePartsDraft(key, defaultValues) {
+  const [values, setValues, { error }] = useDraft(key, defaultValues);
+  return { key, values, setValues, error };
+}
+
+function appendLineCount(label, { lines }) {
   return lines.length > 0 ? `${label} (${lines.length})` : label;
 }
 
 export function LoadSection({ van }) {
-  const loadDraftKey = `van-load/${van.id}`;
-  const usedDraftKey = `van-parts-used/${van.id}`;
-  const [lines, setLines, { error }] = useDraft(loadDraftKey, NO_LINES);
-  const [partsUsed, setPartsUsed] = useDraft(usedDraftKey, EMPTY_PARTS_USED);
+  const loadDraft = usePartsDraft(`van-load/${van.id}`, EMPTY_LOAD);
+  const usedDraft = usePartsDraft(`van-parts-used/${van.id}`, EMPTY_PARTS_USED);
   const [kind, setKind] = useState('load');
 
   const kindSwitch = van.loadingEnabled && (
     <SegmentedSwitch
       label="What to record"
       options={[
-        { value: 'load', label: appendLineCount('Loading', lines) },
-        { value: 'use', label: appendLineCount('Parts used', partsUsed.lines) },
+        { value: 'load', label: appendLineCount('Loading', loadDraft.values) },
+        {
+          value: 'use',
+          label: appendLineCount('Parts used', usedDraft.values),
+        },
       ]}
       value={kind}
       onChange={setKind}
@@ -32,27 +40,21 @@ export function LoadSection({ van }) {
 
   if (van.loadingEnabled && kind === 'use') {
     return (
-      <PartsUsedForm
-        vanId={van.id}
-        form={partsUsed}
-        setForm={setPartsUsed}
-        draftKey={usedDraftKey}
-        draftError={error}
-        header={kindSwitch}
-      />
+      <PartsUsedForm vanId={van.id} draft={usedDraft} header={kindSwitch} />
     );
   }
   return (
     <LoadForm
       vanId={van.id}
-      lines={lines}
-      setLines={setLines}
-      draftKey={loadDraftKey}
-      draftError={error}
+      draft={loadDraft}
       header={
         <>
           {kindSwitch}
-          <LoadSummaryCard vanId={van.id} lines={lines} setLines={setLines} />
+          <LoadSummaryCard
+            vanId={van.id}
+            lines={loadDraft.values.lines}
+            onChange={lines => loadDraft.setValues({ lines })}
+          />
         </>
       }
     />

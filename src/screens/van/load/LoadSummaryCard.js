@@ -12,7 +12,10 @@ function describeLoad(lineCount, unfilledCount) {
   if (lineCount > 0) {
     return {
       title: `${formatCount(lineCount, 'item')} to load`,
-      subtitle: `${unfilledText} left below full`,
+      subtitle:
+        unfilledCount > 0
+          ? `${unfilledText} will still be below full.`
+          : 'This fills the van.',
     };
   }
   return {
@@ -24,13 +27,13 @@ function describeLoad(lineCount, unfilledCount) {
   };
 }
 
-export function LoadSummaryCard({ vanId, lines, setLines }) {
+export function LoadSummaryCard({ vanId, lines, onChange }) {
   const boxLines = useRows(selectVanListLines, vanId);
   const unfilledCount = listUnfilledLines(lines, boxLines).length;
   const discard = {
     label: 'Discard this load',
     message: 'None of these items will be added to the box.',
-    onConfirm: () => setLines([]),
+    onConfirm: () => onChange([]),
   };
   return (
     <Card>
@@ -44,7 +47,7 @@ export function LoadSummaryCard({ vanId, lines, setLines }) {
           variant={lines.length === 0 ? 'primary' : 'outlined'}
           icon={LoadIcon}
           label="Load to full"
-          onPress={() => setLines(current => fillToFull(current, boxLines))}
+          onPress={() => onChange(fillToFull(lines, boxLines))}
         />
       )}
     </Card>

@@ -1,7 +1,7 @@
 import { useRowReader } from '../../../store/index.js';
 import { selectBoxLine } from '../../../store/selectors/vans.js';
 import { ItemPicker } from '../../shared/ItemPicker.js';
-import { formatBoxQuantity } from '../formatBoxQuantity.js';
+import { describeBoxQuantity } from '../formatBoxQuantity.js';
 import { addPart } from './partLines.js';
 
 /** Adds a picked item, or a scanned pack of it, to PartLines. */
@@ -18,7 +18,7 @@ export function PartPicker({
   function getDetail(item) {
     const line = selectBoxLine(rows, vanId, item.id);
     const isCarried = line && (line.inBox > 0 || line.fullQty !== null);
-    return isCarried ? `In box: ${formatBoxQuantity(line)}` : null;
+    return isCarried ? describeBoxQuantity(line) : null;
   }
 
   function handleSelect(item, { packSize }) {

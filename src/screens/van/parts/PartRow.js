@@ -1,9 +1,12 @@
 import { getLevelQuantity } from '@brimful/rules';
 import { memo } from 'react';
-import { StepperRow, Text } from '../../../components/index.js';
+import { StepperRow } from '../../../components/index.js';
 import { useRows } from '../../../store/index.js';
 import { selectBoxLine } from '../../../store/selectors/vans.js';
-import { formatBoxQuantity, formatItemQuantity } from '../formatBoxQuantity.js';
+import {
+  describeBoxQuantity,
+  formatItemQuantity,
+} from '../formatBoxQuantity.js';
 import { removePartLine, setPartLineText } from './partLines.js';
 
 const UNKNOWN_LINE = {
@@ -12,13 +15,12 @@ const UNKNOWN_LINE = {
   fullQty: null,
 };
 
-function SourceLevel({ source, item }) {
-  const quantity = useRows(getLevelQuantity, source.id, item.id);
-  return (
-    <Text variant="detail" muted>
-      In {source.kind}: {formatItemQuantity(item, quantity)}
-    </Text>
-  );
+function describeSourceLevel(rows, source, item) {
+  if (!source || !item.id) {
+    return null;
+  }
+  const quantity = getLevelQuantity(rows, source.id, item.id);
+  return `${formatItemQuantity(item, quantity)} in ${source.kind}`;
 }
 
 export const PartRow = memo(function PartRow({
@@ -31,11 +33,13 @@ export const PartRow = memo(function PartRow({
 }) {
   const boxLine = useRows(selectBoxLine, vanId, itemId) ?? UNKNOWN_LINE;
   const { item } = boxLine;
+  const sourceLevel = useRows(describeSourceLevel, source, item);
   return (
     <StepperRow
       title={item.name}
       subtitle={item.sku}
-      detail={`In box: ${formatBoxQuantity(boxLine)}`}
+      note={sourceLevel}
+      detail={describeBoxQuantity(boxLine)}
       unit={item.unit}
       value={text}
       error={error}
@@ -43,8 +47,6 @@ export const PartRow = memo(function PartRow({
         updateLines(lines => setPartLineText(lines, itemId, typedText))
       }
       onRemove={() => updateLines(lines => removePartLine(lines, itemId))}
-    >
-      {source && item.id && <SourceLevel source={source} item={item} />}
-    </StepperRow>
+    />
   );
 });

@@ -6,8 +6,8 @@ import { formatCount } from '../../../utils/formatText.js';
 import { useScrollToRow } from './useScrollToRow.js';
 
 /**
- * Saves PartLines as van events: all of them or none. Spread `listProps` on the
- * PartList, which then shows and scrolls to a refused line.
+ * Saves PartLines as van events: all of them or none. Spread `scrollProps` on
+ * their List, which then scrolls to a refused line.
  *
  * `saveParts({ fields, savedMessage, draftKey })` resolves to whether
  * they were saved. `fields` holds the arguments that the events share.
@@ -68,10 +68,11 @@ export function useSaveParts(partLines) {
   return {
     saveParts,
     isSaving,
-    clearErrors,
-    scrollToRow,
-    jobRefError: fieldErrors.jobRef,
+    fieldErrors,
     formError: getFormError(),
-    listProps: { ...scrollProps, refusedItemId, lineError: fieldErrors.qty },
+    refusedItemId,
+    clearErrors,
+    scrollProps,
+    scrollToRow,
   };
 }
