@@ -13,6 +13,9 @@ function createProject(platform) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     testMatch: ['<rootDir>/test/app/**/*.test.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/limitStackTraces.js'],
+    // The preset's mocks would otherwise retain every rendered tree.
+    clearMocks: true,
     transform: {
       '\\.svg$': '<rootDir>/test/support/svgTransform.cjs',
       '\\.mjs$': 'babel-jest',
@@ -25,6 +28,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   // The first render in a file transforms React Native's lazily required modules.
   testTimeout: 60_000,
 };

@@ -6,7 +6,7 @@ export default defineConfig({
   outputDir: 'build/test-results',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: '100%',
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -1,5 +1,8 @@
+import { writeRows } from '../../server/test/support/firm.js';
 import {
+  doubleTap,
   getButton,
+  getQueueBadge,
   openTab,
   signIn,
   signOut,
@@ -12,9 +15,12 @@ import {
   exhaustRetries,
 } from '../support/browser/queueActions.js';
 import {
+  fillRequestForm,
+  openRequestForm,
   openRequests,
   raiseRequest,
 } from '../support/browser/requestActions.js';
+import { bookToolIn, bookToolOut } from '../support/browser/toolActions.js';
 import { setSwitches } from '../support/previewControls.js';
 
 async function fetchSavedRequests({ pool }) {
@@ -31,13 +37,15 @@ async function raiseRequestsOffline(page, item, quantities) {
   }
 }
 
-test('an expired session keeps unsent changes and sends them after sign-in', async ({
+test('an expired session loses neither unsent changes nor a half-typed request', async ({
   openPhone,
   backend,
   firm,
 }) => {
   const page = await openPhone(firm.engineer);
   await raiseRequestsOffline(page, firm.item, [4]);
+  await openRequestForm(page);
+  await fillRequestForm(page, { note: 'For the flats' });
   await backend.pool.query('UPDATE oauth_records SET expires_at = now()');
   await setSwitches(page, { hasSignal: true });
   await expect(page.getByText(/You have been signed out/)).toBeVisible();
@@ -48,6 +56,38 @@ test('an expired session keeps unsent changes and sends them after sign-in', asy
   expect(await fetchSavedRequests(backend)).toEqual([
     { userId: firm.engineer.id, qty: 4 },
   ]);
+  await openRequestForm(page);
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue(
+    'For the flats',
+  );
+});
+
+test('a double tap on Dismiss dismisses one refused change', async ({
+  openPhone,
+  backend,
+  firm,
+}) => {
+  const page = await openPhone(firm.engineer);
+  await page.clock.install();
+  // A wide window offsets the phone's frame from the page's corner.
+  await page.setViewportSize({ width: 1200, height: 900 });
+  await setSwitches(page, { hasSignal: false });
+  await bookToolOut(page, firm.tool.name);
+  await bookToolIn(page, firm.tool.name);
+  await writeRows(backend.pool, firm.company.id, {
+    tools: [{ ...firm.tool, active: false }],
+  });
+  await setSwitches(page, { hasSignal: true });
+  await page.getByText('These have been undone').waitFor();
+  await tapButton(page, 'OK');
+  await getQueueBadge(page).click();
+
+  const dismissButtons = getButton(page, 'Dismiss');
+  await doubleTap(dismissButtons.first(), () =>
+    expect(dismissButtons).toHaveCount(1),
+  );
+  await dismissButtons.click({ trial: true });
+  await expect(getQueueBadge(page)).toHaveText('1');
 });
 
 test('changes left at sign-out wait for the user who made them', async ({

@@ -1,6 +1,8 @@
 import {
+  doubleTap,
   getButton,
   getQueueBadge,
+  requestPull,
   tapButton,
   waitForEmptyQueue,
 } from '../support/browser/actions.js';
@@ -13,27 +15,27 @@ import {
 } from '../support/browser/requestActions.js';
 import { setSwitches } from '../support/previewControls.js';
 
-const MINUTE_MS = 60_000;
+// Sending and the other device's poll each get half of the check's minute.
+const HALF_MINUTE_MS = 30_000;
 
 test('Acceptance check 8: Offline saving', async ({ openPhone, firm }) => {
   const page = await openPhone(firm.engineer);
   const managerPage = await openPhone(firm.manager);
   await openRequests(managerPage);
+  // The pull restarts the manager's poll timer on the installed clock.
+  await managerPage.clock.install();
+  await requestPull(managerPage);
 
   await page.context().setOffline(true);
   await raiseRequest(page, { itemName: firm.item.name, quantity: 4 });
   await expect(getQueueBadge(page)).toHaveText('1');
 
   await page.context().setOffline(false);
-  await Promise.all([
-    expect(getQueueBadge(page)).toHaveText('', { timeout: MINUTE_MS }),
-    expect(getRequestCard(managerPage, firm.item.name)).toContainText(
-      '4 each',
-      {
-        timeout: MINUTE_MS,
-      },
-    ),
-  ]);
+  await expect(getQueueBadge(page)).toHaveText('', { timeout: HALF_MINUTE_MS });
+  await managerPage.clock.fastForward(HALF_MINUTE_MS);
+  await expect(getRequestCard(managerPage, firm.item.name)).toContainText(
+    '4 each',
+  );
 });
 
 test('a double tap on Approve moves a request one step', async ({
@@ -42,20 +44,13 @@ test('a double tap on Approve moves a request one step', async ({
   firm,
 }) => {
   const page = await openPhone(firm.manager);
+  await page.clock.install();
   await raiseRequest(page, { itemName: firm.item.name });
   await openRequests(page);
   await getRequestCard(page, firm.item.name).click();
-  const { x, y, width, height } = await getButton(
-    page,
-    /^Approve/,
-  ).boundingBox();
-
-  // With the clock paused, no time passes between the taps on a slow machine.
-  await page.clock.pauseAt(Date.now() + MINUTE_MS);
-  await page.mouse.click(x + width / 2, y + height / 2);
-  await getButton(page, /^Mark picked/).waitFor();
-  await page.mouse.click(x + width / 2, y + height / 2);
-  await page.clock.resume();
+  await doubleTap(getButton(page, /^Approve/), () =>
+    getButton(page, /^Mark picked/).waitFor(),
+  );
 
   await getButton(page, /^Mark/).click({ trial: true });
   await waitForEmptyQueue(page);

@@ -130,6 +130,17 @@ test.describe('in an imported firm', () => {
     await expect(getQuantityInput(page, ELBOW)).toHaveValue('5');
   });
 
+  test('a section keeps its state while the Van tab is hidden', async ({
+    openPhone,
+  }) => {
+    const page = await openPhone(ENGINEER);
+    await searchBox(page, 'valve');
+    await openTab(page, 'Load');
+    await openTab(page, 'Home');
+    await tapButton(page, 'Use a part');
+    await expect(page.getByRole('searchbox')).toHaveValue('valve');
+  });
+
   test('yesterday’s half-done check is not today’s', async ({ openPhone }) => {
     const page = await openPhone(ENGINEER);
     await openVanSection(page, 'Check');

@@ -6,6 +6,7 @@ import { openManageSection } from '../support/browser/manageActions.js';
 import {
   fillRequestForm,
   getRequestCard,
+  openRequestForm,
   openRequests,
 } from '../support/browser/requestActions.js';
 import { setSwitches } from '../support/previewControls.js';
@@ -54,10 +55,20 @@ test('raising a request with no signal', async ({
   await captureScreen(page, 'requests/form');
   await tapButton(page, 'Back');
   await captureScreen(page, 'requests/form-leave');
-  await tapButton(page, 'Keep editing');
+  await page.reload();
+  await openRequestForm(page);
+  await captureScreen(page, 'requests/form-restored');
   await tapButton(page, 'Raise request');
   await getRequestCard(page, LONG_ITEM_NAME).waitFor();
   await captureScreen(page, 'requests/list-offline');
   await getRequestCard(page, LONG_ITEM_NAME).click();
   await captureScreen(page, 'requests/detail-unsent');
+
+  await writeRows(backend.pool, firm.company.id, {
+    items: [{ ...firm.item, active: false }],
+  });
+  await setSwitches(page, { hasSignal: true });
+  await tapButton(page, 'OK');
+  await page.getByText('Request not found').waitFor();
+  await captureScreen(page, 'requests/not-found');
 });

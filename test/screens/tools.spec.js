@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { writeRows } from '../../server/test/support/firm.js';
 import { getButton, openTab, tapButton } from '../support/browser/actions.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
@@ -91,7 +92,13 @@ test('tools when empty, offline or long-named', async ({
       'The 22mm jaw is worn and leaves a burr\nOne battery is missing',
     dueDate: '2020-03-02',
   };
-  await writeRows(backend.pool, firm.company.id, { tools: [tool] });
+  const users = Array.from({ length: 8 }, (_, index) => ({
+    ...firm.otherEngineer,
+    id: randomUUID(),
+    email: `fitter-${index}@example.test`,
+    displayName: `Fitter ${index + 1}`,
+  }));
+  await writeRows(backend.pool, firm.company.id, { tools: [tool], users });
   const page = await openPhone(firm.engineer);
   await openToolSection(page, 'Mine');
   await captureScreen(page, 'tools/mine-empty');
@@ -108,4 +115,11 @@ test('tools when empty, offline or long-named', async ({
   await bookToolOut(page, LONG_TOOL_NAME);
   await openToolSection(page, 'Mine');
   await captureScreen(page, 'tools/mine-unsent');
+  await openToolSection(page, 'Out of service');
+  await captureScreen(page, 'tools/out-of-service-empty');
+  await openToolSection(page, 'Mine');
+  await getToolCard(page, LONG_TOOL_NAME).click();
+  await tapButton(page, /^Hand over/);
+  await page.getByRole('searchbox', { name: 'Search by name' }).fill('owen');
+  await captureScreen(page, 'tools/hand-over-search');
 });

@@ -34,7 +34,7 @@ const RESPONDERS = {
   lostResponse: callServer => callServer().then(createFailure('unreachable')),
 };
 
-function copyRows(rows) {
+export function copyRows(rows) {
   const copy = new RowStore();
   applyDiff(copy, { upserts: rows.toTables() });
   return copy;

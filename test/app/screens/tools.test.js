@@ -1,6 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pickDate } from '../../support/pickDate.js';
-import { pressControl, renderDemo } from '../../support/renderDemo.js';
+import {
+  expectText,
+  pressControl,
+  renderDemo,
+} from '../../support/renderDemo.js';
 
 async function openTools(role, section) {
   const testDevice = await renderDemo({ role, cameraPermission: 'granted' });
@@ -22,10 +26,6 @@ function openToolDetail(name) {
 async function confirmDialog(label) {
   const elements = await screen.findAllByLabelText(label);
   fireEvent.press(elements.find(({ props }) => props.role === 'button'));
-}
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 describe('Book in', () => {

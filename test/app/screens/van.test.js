@@ -29,10 +29,8 @@ async function findFirstQuantityInput() {
   return (await screen.findAllByLabelText(/^Quantity of /))[0];
 }
 
-/** The first page of History arrives asynchronously. */
-async function openHistory() {
-  const tab = await screen.findByRole('tab', { name: 'History' });
-  await act(async () => fireEvent.press(tab));
+function openHistory() {
+  return pressControl('tab', 'History');
 }
 
 function renderAsEngineer() {

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { setSwitches } from '../previewControls.js';
 
+const CLOCK_PAUSE_LEAD_MS = 60_000;
+
 // `scope` is a page or a locator. A string `name` must match exactly.
 
 export function getButton(scope, name) {
@@ -13,6 +15,22 @@ export function getTab(scope, name) {
 
 export function tapButton(scope, name) {
   return getButton(scope, name).click();
+}
+
+/**
+ * Taps the centre of `locator`, awaits `waitForChange()`, and taps there again.
+ * The page's clock is paused, so no time passes between the taps on a slow machine.
+ * Call `page.clock.install()` before earlier taps: their timers could not be paused.
+ */
+export async function doubleTap(locator, waitForChange) {
+  const page = locator.page();
+  await locator.click({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.clock.pauseAt(Date.now() + CLOCK_PAUSE_LEAD_MS);
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await waitForChange();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.resume();
 }
 
 export function openTab(page, name) {

@@ -3,7 +3,7 @@ import { startDevBackend } from '../../../dev/backend.js';
 import { servePreviewBuild } from '../../../dev/preview/server.js';
 import { seedDevDatabase } from '../../../dev/seed.js';
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
-import { createEmptyDatabase } from '../../../server/test/support/database.js';
+import { createTestDatabase } from '../../../server/test/support/database.js';
 import { createTestFirm } from '../../../server/test/support/firm.js';
 import { setSwitches } from '../previewControls.js';
 import { getTab, signIn } from './actions.js';
@@ -11,10 +11,32 @@ import { PREVIEW_BUILD_DIRECTORY } from './globalSetup.js';
 
 export { expect };
 
+/** One statement, so that foreign keys are checked only when every table is empty. */
+async function deleteAllRows(pool) {
+  const { rows } = await pool.query(
+    `SELECT tablename FROM pg_tables
+     WHERE schemaname = 'public' AND tablename <> 'migrations'`,
+  );
+  const deletions = rows.map(
+    ({ tablename }) => `"deleted_${tablename}" AS (DELETE FROM "${tablename}")`,
+  );
+  await pool.query(`WITH ${deletions.join(', ')} SELECT`);
+}
+
 export const test = baseTest.extend({
-  /** The real server, mailbox and preview, on this test's own database. */
-  async backend({}, provide) {
-    const { databaseUrl, drop } = await createEmptyDatabase();
+  /** Creating and migrating a database is slow, so a worker's tests share one. */
+  database: [
+    async ({}, provide) => {
+      const database = await createTestDatabase();
+      await provide(database);
+      await database.drop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** This test's own server, mailbox and preview, on an empty database. */
+  async backend({ database: { databaseUrl, pool } }, provide) {
+    await deleteAllRows(pool);
     const preview = await servePreviewBuild({
       outputDirectory: PREVIEW_BUILD_DIRECTORY,
       serverUrl: () => backend.url,
@@ -27,7 +49,6 @@ export const test = baseTest.extend({
     await provide({ ...backend, databaseUrl, previewUrl: preview.url });
     await preview.stop();
     await backend.stop();
-    await drop();
   },
 
   /** A small company with known figures: see createTestFirm. */

@@ -10,6 +10,11 @@ export async function openRequests(page) {
   await tapButton(page, 'Requests');
 }
 
+export async function openRequestForm(page) {
+  await openRequests(page);
+  await tapButton(page, 'New request');
+}
+
 export async function fillRequestForm(
   page,
   { itemName, quantity, neededBy, note },
@@ -37,8 +42,7 @@ export async function fillRequestForm(
 
 /** Starts and ends on the tabs. `fields` go to fillRequestForm. */
 export async function raiseRequest(page, fields) {
-  await openRequests(page);
-  await tapButton(page, 'New request');
+  await openRequestForm(page);
   await fillRequestForm(page, fields);
   await tapButton(page, 'Raise request');
   await getButton(page, 'New request').waitFor();
