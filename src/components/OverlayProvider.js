@@ -8,8 +8,10 @@ export function OverlayProvider({ children }) {
   return (
     <ModalQueueProvider>
       <StatusBar barStyle="light-content" />
-      <DoubleTapGuard>{children}</DoubleTapGuard>
-      <ToastHost />
+      <DoubleTapGuard>
+        {children}
+        <ToastHost />
+      </DoubleTapGuard>
     </ModalQueueProvider>
   );
 }

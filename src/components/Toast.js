@@ -18,6 +18,8 @@ const VISIBLE_MS = 3000;
 const DANGER_VISIBLE_MS = 6000;
 const FOOTER_CLEARANCE = sizes.button + 3 * spacing.md;
 const MAX_SUCCESS_DETAIL_LINES = 2;
+// Brief, because a toast passes over the tab bar and footer as it slides in.
+const ANIMATION = { type: 'timing', duration: 150 };
 
 function ToastCard({ message, detail, tone }) {
   const { foreground } = tones[tone];
@@ -59,6 +61,7 @@ export function ToastHost() {
       config={TOAST_CONFIG}
       swipeable={false}
       position="bottom"
+      animationConfig={ANIMATION}
       bottomOffset={insets.bottom + sizes.tabBar + FOOTER_CLEARANCE}
       keyboardOffset={FOOTER_CLEARANCE}
     />

@@ -124,8 +124,10 @@ describe('the sync queue', () => {
   test('warns before it discards a failed change', async () => {
     await renderSignedIn();
     await submitVanCheck();
-    await advanceTime(30 * MINUTE_MS);
-    await pressControl('button', 'Sync queue: 1 change failed to send');
+    await pressControl('button', 'Sync queue: 1 change to send');
+    for (let attempt = 2; attempt <= 10; attempt += 1) {
+      await pressControl('button', 'Retry now');
+    }
     await pressControl('button', 'Discard');
     await expectText(/may already have been saved/);
   });
