@@ -21,7 +21,15 @@ export function useSheetFocus() {
     [inputsByItemId],
   );
   const focusInput = useCallback(
-    itemId => inputsByItemId.get(itemId)?.focus(),
+    itemId => {
+      const input = inputsByItemId.get(itemId);
+      if (input) {
+        input.focus();
+      } else {
+        // Its row is not mounted, and its digits must not join the previous count.
+        Keyboard.dismiss();
+      }
+    },
     [inputsByItemId],
   );
 
