@@ -21,6 +21,7 @@ function listPositionsOf(values, value) {
 /** Each record's code (a SKU or an asset tag) and barcode, by position. */
 export class CodeIndex {
   keys = [];
+  joinedKeys = null;
   barcodes = [];
   positionsByInitial = new Map();
 
@@ -33,6 +34,7 @@ export class CodeIndex {
       this.positionsByInitial.set(key[0], [this.keys.length]);
     }
     this.keys.push(key);
+    this.joinedKeys = null;
     // A lookup tries every all-digit spelling, so those need no normalising.
     this.barcodes.push(
       DIGITS_ONLY.test(barcode) ? barcode : normalizeBarcode(barcode),
@@ -40,7 +42,7 @@ export class CodeIndex {
   }
 
   findByBarcode(text) {
-    return listBarcodeSpellings(text)
+    return Array.from(new Set(listBarcodeSpellings(text)))
       .filter(Boolean)
       .flatMap(spelling => listPositionsOf(this.barcodes, spelling));
   }
@@ -54,6 +56,11 @@ export class CodeIndex {
   }
 
   findByKeySuffix(suffix) {
+    // Most text ends no key, and one native search is far faster than the loop.
+    this.joinedKeys ??= `${this.keys.join('\n')}\n`;
+    if (!this.joinedKeys.includes(`${suffix}\n`)) {
+      return [];
+    }
     const positions = [];
     this.keys.forEach((key, position) => {
       if (key.endsWith(suffix)) {
