@@ -93,13 +93,23 @@ export function decodeKey(table, partitionId, encodedKey) {
   return buildRow(table, partitionId, LAYOUTS[table].keyFields, values);
 }
 
+let lastDecodedTime = {};
+
+/** An import gives thousands of levels one time, and they then share its string. */
+function decodeTime(timeMs) {
+  if (timeMs !== lastDecodedTime.timeMs) {
+    lastDecodedTime = { timeMs, text: new Date(timeMs).toISOString() };
+  }
+  return lastDecodedTime.text;
+}
+
 /** Throws if `line` is damaged. */
 export function decodeRow(table, partitionId, line) {
   const { lineFields, timeFields } = LAYOUTS[table];
   const row = buildRow(table, partitionId, lineFields, JSON.parse(line));
   for (const field of timeFields) {
     if (row[field] !== null) {
-      row[field] = new Date(row[field]).toISOString();
+      row[field] = decodeTime(row[field]);
     }
   }
   return row;
