@@ -35,6 +35,11 @@ body {
   height: 100%;
 }
 
+/* A browser can scroll a tab view's hidden overflow sideways; a phone cannot. */
+div:has(> div > div > [role='tabpanel']) {
+  overflow: clip;
+}
+
 @media (width >= 900px) {
   html {
     --available-height: calc(100dvh - var(--camera-controls-height));

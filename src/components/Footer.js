@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   colors,
@@ -10,6 +11,7 @@ import {
 import { Button } from './Button.js';
 import { ButtonRow } from './ButtonRow.js';
 import { Notice } from './Notice.js';
+import { hideToast } from './Toast.js';
 import { useIsShortScreen } from './useIsShortScreen.js';
 
 /**
@@ -22,6 +24,14 @@ export function Footer({ primary, secondary, error, children }) {
     compact: isShortScreen,
     maxFontScale: maxFontScales.bar,
   };
+
+  useEffect(() => {
+    // An earlier toast would cover the error.
+    if (error) {
+      hideToast();
+    }
+  }, [error]);
+
   return (
     <View style={styles.footer}>
       <View style={[styles.content, isShortScreen && styles.shortContent]}>

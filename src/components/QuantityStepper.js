@@ -5,7 +5,12 @@ import {
   View,
   useWindowDimensions,
 } from 'react-native';
-import { isDecimalUnit } from '@brimful/rules';
+import {
+  addQuantities,
+  isDecimalUnit,
+  parseTypedQuantity,
+  subtractQuantities,
+} from '@brimful/rules';
 import { AddIcon, SubtractIcon } from '../theme/icons.js';
 import {
   colors,
@@ -17,7 +22,6 @@ import {
   typography,
 } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
-import { useQuantityInput } from './useQuantityInput.js';
 
 const DIGIT_WIDTH = 11;
 const MIN_INPUT_WIDTH = sizes.touchTarget;
@@ -50,44 +54,30 @@ function StepButton({ icon, label, color, disabled, onDark, onPress }) {
  *
  * @param {string} props.value The text as typed; '' is blank, which is not 0.
  * @param {(text: string) => void} props.onChangeText Each keystroke and step.
- * @param {(quantity: number|null) => void} [props.onCommit] Each step, and the
- *   end of typing (blur, Enter or unmount). Never called for invalid text.
  * @param {(quantity: number) => void} [props.onStep] Receives each step in place
- *   of the other two, for a parent that treats steps and typing differently.
+ *   of `onChangeText`, for a parent that treats steps and typing differently.
  */
 export function QuantityStepper({
   label,
   value,
   unit,
   onChangeText,
-  onCommit,
-  onStep,
+  onStep = quantity => onChangeText(String(quantity)),
   onSubmit,
   invalid = false,
   readOnly = false,
   ...inputProps
 }) {
-  const input = useQuantityInput({
-    value,
-    unit,
-    onChangeText,
-    onCommit,
-    onStep,
-  });
+  const { quantity, error } = parseTypedQuantity(value, unit);
   const fontScale = Math.min(
     useWindowDimensions().fontScale,
     maxFontScales.bar,
   );
   const textWidth = value.length * DIGIT_WIDTH * fontScale + spacing.md;
   const width = Math.min(MAX_INPUT_WIDTH, Math.max(MIN_INPUT_WIDTH, textWidth));
-  const isInvalid = invalid || input.error !== null;
-  const isFilled = input.quantity !== null && !isInvalid && !readOnly;
+  const isInvalid = invalid || error !== null;
+  const isFilled = quantity !== null && !isInvalid && !readOnly;
   const color = isFilled ? colors.textOnDark : colors.navy;
-
-  function handleSubmit() {
-    input.commitText();
-    onSubmit?.();
-  }
 
   return (
     <View
@@ -104,8 +94,10 @@ export function QuantityStepper({
           label={`Decrease ${label}`}
           color={color}
           onDark={isFilled}
-          disabled={!input.canDecrease}
-          onPress={input.decreaseQuantity}
+          disabled={error !== null || (quantity !== null && quantity < 1)}
+          onPress={() =>
+            onStep(quantity === null ? 0 : subtractQuantities(quantity, 1))
+          }
         />
       )}
       <TextInput
@@ -113,9 +105,8 @@ export function QuantityStepper({
         aria-invalid={isInvalid}
         value={value}
         readOnly={readOnly}
-        onChangeText={input.changeText}
-        onBlur={input.commitText}
-        onSubmitEditing={handleSubmit}
+        onChangeText={onChangeText}
+        onSubmitEditing={() => onSubmit?.()}
         inputMode={isDecimalUnit(unit) ? 'decimal' : 'numeric'}
         enterKeyHint="done"
         autoComplete="off"
@@ -132,8 +123,8 @@ export function QuantityStepper({
           label={`Increase ${label}`}
           color={color}
           onDark={isFilled}
-          disabled={!input.canIncrease}
-          onPress={input.increaseQuantity}
+          disabled={error !== null}
+          onPress={() => onStep(addQuantities(quantity ?? 0, 1))}
         />
       )}
     </View>

@@ -77,7 +77,11 @@ export function SubTabs({ tabs, activeKey, onChange, renderTab }) {
         <SubTabBar tabs={tabs} activeKey={activeKey} onChange={onChange} />
       )}
       renderScene={({ route }) => (
-        <View inert={route.key !== activeKey} style={styles.scene}>
+        <View
+          role="tabpanel"
+          inert={route.key !== activeKey}
+          style={styles.scene}
+        >
           {renderTab(route.key)}
         </View>
       )}

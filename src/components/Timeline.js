@@ -3,7 +3,6 @@ import { CheckIcon, CloseIcon } from '../theme/icons.js';
 import { colors, radii, sizes, spacing } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { UnsentMark } from './UnsentMark.js';
 
 function StepMarker({ state }) {
   if (state === 'upcoming') {
@@ -23,13 +22,13 @@ function StepMarker({ state }) {
 }
 
 /**
- * `steps` is a list of `{ title, detail?, note?, state?, isUnsent? }`, where
+ * `steps` is a list of `{ title, detail?, state? }`, where
  * `state` is "done" (the default), "upcoming" or "stopped".
  */
 export function Timeline({ steps }) {
   return (
     <View role="list">
-      {steps.map(({ title, detail, note, state = 'done', isUnsent }, index) => {
+      {steps.map(({ title, detail, state = 'done' }, index) => {
         const nextStep = steps[index + 1];
         const isUpcoming = state === 'upcoming';
         const detailText = detail ?? (isUpcoming ? 'Not yet' : null);
@@ -55,8 +54,6 @@ export function Timeline({ steps }) {
                   {detailText}
                 </Text>
               ) : null}
-              {note ? <Text>{note}</Text> : null}
-              {isUnsent && <UnsentMark />}
             </View>
           </View>
         );

@@ -64,9 +64,10 @@ test('raising a request with no signal', async ({
   await getRequestCard(page, LONG_ITEM_NAME).click();
   await captureScreen(page, 'requests/detail-unsent');
 
-  await writeRows(backend.pool, firm.company.id, {
-    items: [{ ...firm.item, active: false }],
-  });
+  // The server refuses a quantity of 0, so the open request is rolled back.
+  await page.route(`${backend.url}/requests`, route =>
+    route.continue({ postData: { ...route.request().postDataJSON(), qty: 0 } }),
+  );
   await setSwitches(page, { hasSignal: true });
   await tapButton(page, 'OK');
   await page.getByText('Request not found').waitFor();

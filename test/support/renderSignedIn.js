@@ -22,20 +22,21 @@ function createAdapter(api, writeResponse) {
 }
 
 /**
- * Renders the App and signs in as the engineer of a SyncScenario. The server
- * saves no change: it answers each with `writeResponse`. Other `settings` go to
- * createTestDevice.
+ * Renders the App and signs in as the SyncScenario's user with `role`, who drives
+ * its van. The server saves no change: it answers each with `writeResponse`.
+ * Other `settings` go to createTestDevice.
  */
 export async function renderSignedIn({
+  role = 'engineer',
   writeResponse = { status: 500, data: {} },
   ...settings
 } = {}) {
   const scenario = new SyncScenario();
-  const { engineer, van } = scenario.firm;
+  const { [role]: user, van } = scenario.firm;
   scenario.server.writeDiff({
-    upserts: { users: [{ ...engineer, vanId: van.id }] },
+    upserts: { users: [{ ...user, vanId: van.id }] },
   });
-  const api = scenario.server.createApi(engineer.id);
+  const api = scenario.server.createApi(user.id);
   axios.defaults.adapter = createAdapter(api, writeResponse);
   const { device, phone, relaunch } = createTestDevice({
     biometrics: 'none',

@@ -168,6 +168,16 @@ describe('a pull under an open screen', () => {
   });
 });
 
+test('a van that is removed while a manager has it open says so', async () => {
+  const { scenario } = await renderSignedIn({ role: 'manager' });
+  const { van } = scenario.firm;
+  await pressControl('button', 'Fleet');
+  await pressControl('button', `Open van: ${van.reg}`);
+  scenario.server.writeDiff({ deletes: { vans: [van] } });
+  await advanceTime(MINUTE_MS / 2);
+  await expectText('Van not found');
+});
+
 test('the demo viewed as stores offers the catalogue but not Manage', async () => {
   await renderDemo();
   await pressControl('tab', 'More');
