@@ -19,7 +19,10 @@ const DANGER_VISIBLE_MS = 6000;
 const FOOTER_CLEARANCE = sizes.button + 3 * spacing.md;
 const MAX_SUCCESS_DETAIL_LINES = 2;
 // Brief, because a toast passes over the tab bar and footer as it slides in.
-const ANIMATION = { type: 'timing', duration: 150 };
+const ANIMATION = {
+  enter: { type: 'timing', duration: 150 },
+  exit: { type: 'timing', duration: 0 },
+};
 
 function ToastCard({ message, detail, tone }) {
   const { foreground } = tones[tone];

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { pressControl, renderDemo } from '../../support/renderDemo.js';
 
 // The demo engineer's box holds 4 of these, and its full level is 6.
