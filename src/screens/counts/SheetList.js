@@ -73,6 +73,7 @@ export function SheetList({ take, sheet, focus, header }) {
     hasItems && sheet.isSearchingCatalogue && take.kind === 'full';
   return (
     <List
+      hasInputs
       ref={listRef}
       data={items}
       renderItem={renderRow}

@@ -3,14 +3,12 @@ import { pressControl, renderDemo } from '../../support/renderDemo.js';
 
 async function openTakeFromHome() {
   const testDevice = await renderDemo({ role: 'stores' });
-  await pressControl('tab', 'Home');
   await pressControl('button', /Stock take · \d+ of \d+ counted/);
   return testDevice;
 }
 
 test('Home tells an engineer that the van check is due', async () => {
   await renderDemo({ role: 'engineer' });
-  await pressControl('tab', 'Home');
   expect(screen.getByText('Not done')).toBeVisible();
 });
 
