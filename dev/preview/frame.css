@@ -36,7 +36,7 @@ body {
 }
 
 /* A browser can scroll a tab view's hidden overflow sideways; a phone cannot. */
-div:has(> div > div > [role='tabpanel']) {
+div:has(> div > div > div > [role='tabpanel']) {
   overflow: clip;
 }
 
