@@ -10,7 +10,7 @@ export const MUTATIONS = [
     edits: [
       {
         path: 'server/src/changes/applyChanges.js',
-        search: 'receiptsById.has(change.id)',
+        search: 'receiptsByKey.has(receiptKey)',
         replacement: 'false',
       },
       // The receipt's primary key would otherwise roll back a second application.

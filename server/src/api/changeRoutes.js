@@ -5,6 +5,7 @@ import {
   timeSchema,
 } from '@brimful/rules';
 import { z } from 'zod';
+import { GroupCommitter } from '../changes/GroupCommitter.js';
 import { applyChanges } from '../changes/applyChanges.js';
 import { parseBatchChange, parseChange } from '../changes/parseChange.js';
 import { formatProblem, sendProblem } from '../http/problems.js';
@@ -73,8 +74,8 @@ function describeCommand(name, { route, schema, roles, table }) {
 
 /** Adds a route for each of the rules' COMMANDS, and `/batch`. */
 export async function addChangeRoutes(app, { pool }) {
-  const applyRequestChanges = ({ session, log }, parsedChanges) =>
-    applyChanges({ pool, log, ...session }, parsedChanges);
+  const groupCommitter = new GroupCommitter();
+  const getContext = ({ session, log }) => ({ pool, log, ...session });
 
   for (const [name, command] of Object.entries(COMMANDS)) {
     app.route({
@@ -91,9 +92,10 @@ export async function addChangeRoutes(app, { pool }) {
           params: request.params,
           body: request.body,
         });
-        const [{ result, problem }] = await applyRequestChanges(request, [
+        const { result, problem } = await groupCommitter.applyChange(
+          getContext(request),
           parsedChange,
-        ]);
+        );
         return problem ? sendProblem(reply, problem) : result;
       },
     });
@@ -110,8 +112,8 @@ export async function addChangeRoutes(app, { pool }) {
     },
     async handler(request) {
       const { changes } = request.body;
-      const outcomes = await applyRequestChanges(
-        request,
+      const outcomes = await applyChanges(
+        getContext(request),
         changes.map(parseBatchChange),
       );
       return {

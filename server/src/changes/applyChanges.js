@@ -16,16 +16,23 @@ export function getReceiptOutcome({ status, body }) {
   return status < 400 ? { result: body } : { problem: body };
 }
 
+/** @typedef {ParsedChange & {userId: string}} AuthoredChange */
+
 /**
- * The author is read again under the company's lock, because they may have been
+ * Authors are read again under the company's lock, because one may have been
  * deactivated or given another role while the request waited.
  */
-function listAuthorQueries(userId, parsedChanges) {
-  const ids = parsedChanges.flatMap(({ change }) => change?.id ?? []);
+function listAuthorQueries(authoredChanges) {
+  const userId = [...new Set(authoredChanges.map(entry => entry.userId))];
+  const id = authoredChanges.flatMap(({ change }) => change?.id ?? []);
   return [
     queryByIds('users', userId),
-    { table: 'receipts', where: { userId, id: ids } },
+    { table: 'receipts', where: { userId, id } },
   ];
+}
+
+function getReceiptKey(userId, changeId) {
+  return `${userId}:${changeId}`;
 }
 
 /** Resolves to the error that `promise` rejects with, or to null. */
@@ -61,24 +68,34 @@ async function applyNewChange(transaction, { change, fingerprint }, session) {
 }
 
 /** Yields `{ outcome, writeError? }` for each change, applying those that have no receipt. */
-async function* generateAttempts(transaction, parsedChanges) {
+async function* generateAttempts(transaction, authoredChanges) {
   const { company, initialRows } = transaction;
-  const [[user], receipts] = initialRows;
-  if (!user.active) {
+  const [users, receipts] = initialRows;
+  if (!users.every(user => user.active)) {
     throw new Refusal(UNAUTHENTICATED_PROBLEM);
   }
-  const receiptsById = new Map(receipts.map(receipt => [receipt.id, receipt]));
-  for (const [index, parsedChange] of parsedChanges.entries()) {
-    const { change, fingerprint, problem } = parsedChange;
+  const receiptsByKey = new Map(
+    receipts.map(receipt => [
+      getReceiptKey(receipt.userId, receipt.id),
+      receipt,
+    ]),
+  );
+  for (const [index, authoredChange] of authoredChanges.entries()) {
+    const { userId, change, fingerprint, problem } = authoredChange;
     if (problem) {
       yield { outcome: { problem } };
       continue;
     }
-    const now = new Date(Date.parse(transaction.now) + index).toISOString();
-    const { receipt, writeError } = receiptsById.has(change.id)
-      ? { receipt: receiptsById.get(change.id) }
-      : await applyNewChange(transaction, parsedChange, { user, company, now });
-    receiptsById.set(change.id, receipt);
+    const session = {
+      user: users.find(({ id }) => id === userId),
+      company,
+      now: new Date(Date.parse(transaction.now) + index).toISOString(),
+    };
+    const receiptKey = getReceiptKey(userId, change.id);
+    const { receipt, writeError } = receiptsByKey.has(receiptKey)
+      ? { receipt: receiptsByKey.get(receiptKey) }
+      : await applyNewChange(transaction, authoredChange, session);
+    receiptsByKey.set(receiptKey, receipt);
     const outcome =
       receipt.fingerprint === fingerprint
         ? getReceiptOutcome(receipt)
@@ -88,10 +105,11 @@ async function* generateAttempts(transaction, parsedChanges) {
 }
 
 /**
- * Resolves to `{ outcomes }` once committed. Otherwise resolves to the first
- * `error` and the `failedIndex` of its change, which for the commit is past the last.
+ * Applies AuthoredChanges in one transaction, and resolves to `{ outcomes }`. If
+ * that fails, it resolves to the first `error` and the `failedIndex` of its
+ * change, which is past the last change if the commit failed.
  */
-async function attemptChanges({ pool, user, company }, parsedChanges) {
+export async function attemptChanges({ pool, company }, authoredChanges) {
   const attempts = [];
   const transactionError = await captureError(
     runCompanyWrite(
@@ -100,15 +118,15 @@ async function attemptChanges({ pool, user, company }, parsedChanges) {
       async transaction => {
         for await (const attempt of generateAttempts(
           transaction,
-          parsedChanges,
+          authoredChanges,
         )) {
           attempts.push(attempt);
         }
       },
       {
-        changeCount: parsedChanges.length,
+        changeCount: authoredChanges.length,
         lockTimeoutMs: LOCK_TIMEOUT_MS,
-        initialQueries: listAuthorQueries(user.id, parsedChanges),
+        initialQueries: listAuthorQueries(authoredChanges),
       },
     ),
   );
@@ -136,7 +154,7 @@ export async function applyChanges(context, parsedChanges) {
   }
   const { outcomes, error, failedIndex } = await attemptChanges(
     context,
-    parsedChanges,
+    parsedChanges.map(entry => ({ ...entry, userId: context.user.id })),
   );
   if (outcomes) {
     return outcomes;
