@@ -75,18 +75,18 @@ test('writes carry on while the mail server stalls, and its codes then work', as
       email,
       browser: new SignInBrowser({ url, sentMail }),
     }));
+  await Promise.all(signIns.map(({ browser }) => browser.openSignIn()));
+  // The stall is kept short, because the mailer gives up after its timeout.
   smtpProxy.stallConnections();
   context.after(smtpProxy.resumeConnections);
   await Promise.all(
-    signIns.map(async ({ email, browser }) => {
-      await browser.openSignIn();
-      await browser.submitEmail(email);
-    }),
+    signIns.map(({ email, browser }) => browser.submitEmail(email)),
   );
   await waitUntil(() => smtpProxy.getStalledCount() === STALLED_MAIL_COUNT);
-  await assertEachWriteSavedOnce();
-
+  await load.stop();
   smtpProxy.resumeConnections();
+
+  await assertEachWriteSavedOnce();
   for (const { email, browser } of signIns) {
     const { callbackUrl } = await browser.submitCode(
       await browser.waitForCode(email),
