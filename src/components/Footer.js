@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   colors,
@@ -11,7 +11,8 @@ import {
 import { Button } from './Button.js';
 import { ButtonRow } from './ButtonRow.js';
 import { Notice } from './Notice.js';
-import { hideToast } from './Toast.js';
+import { hideToast, useRaisedToasts } from './Toast.js';
+import { ActiveTabContext } from './contexts.js';
 import { useIsShortScreen } from './useIsShortScreen.js';
 
 /**
@@ -24,6 +25,7 @@ export function Footer({ primary, secondary, error, children }) {
     compact: isShortScreen,
     maxFontScale: maxFontScales.bar,
   };
+  useRaisedToasts(useContext(ActiveTabContext));
 
   useEffect(() => {
     // An earlier toast would cover the error.

@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
 import {
@@ -10,6 +11,7 @@ import {
 } from '../theme/tokens.js';
 import { CountBadge } from './CountBadge.js';
 import { Text } from './Text.js';
+import { ActiveTabContext } from './contexts.js';
 import { useLayoutSize } from './useLayoutSize.js';
 
 const MIN_WIDTH_FOR_INLINE_COUNT = 92;
@@ -65,6 +67,7 @@ function SubTabBar({ tabs, activeKey, onChange }) {
  * tab's content. A tab mounts when first opened and then keeps its state.
  */
 export function SubTabs({ tabs, activeKey, onChange, renderTab }) {
+  const isInActiveTab = useContext(ActiveTabContext);
   const index = tabs.findIndex(tab => tab.key === activeKey);
   return (
     <TabView
@@ -82,7 +85,9 @@ export function SubTabs({ tabs, activeKey, onChange, renderTab }) {
           inert={route.key !== activeKey}
           style={styles.scene}
         >
-          {renderTab(route.key)}
+          <ActiveTabContext value={isInActiveTab && route.key === activeKey}>
+            {renderTab(route.key)}
+          </ActiveTabContext>
         </View>
       )}
     />

@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
+import { createStore, useStore } from 'zustand';
 import {
   colors,
   radii,
@@ -16,7 +18,7 @@ import { TONE_ICONS } from './toneIcons.js';
 
 const VISIBLE_MS = 3000;
 const DANGER_VISIBLE_MS = 6000;
-const FOOTER_CLEARANCE = sizes.button + 3 * spacing.md;
+const FOOTER_CLEARANCE = sizes.button + spacing.xxl;
 const MAX_SUCCESS_DETAIL_LINES = 2;
 // Brief, because a toast passes over the tab bar and footer as it slides in.
 const ANIMATION = {
@@ -24,11 +26,28 @@ const ANIMATION = {
   exit: { type: 'timing', duration: 0 },
 };
 
+const isRaisedStore = createStore(() => false);
+
+/** A toast clears one bar. While `isRaised`, it clears a Footer and the tab bar under it. */
+export function useRaisedToasts(isRaised) {
+  useEffect(() => {
+    if (isRaised) {
+      isRaisedStore.setState(true);
+      return () => isRaisedStore.setState(false);
+    }
+  }, [isRaised]);
+}
+
 function ToastCard({ message, detail, tone }) {
   const { foreground } = tones[tone];
+  const isRaised = useStore(isRaisedStore);
   return (
     // A tap dismisses it, and must not reach a control that it hides.
-    <GuardedPressable role="status" onPress={hideToast} style={styles.toast}>
+    <GuardedPressable
+      role="status"
+      onPress={hideToast}
+      style={[styles.toast, isRaised && styles.raised]}
+    >
       <View style={[styles.strip, { backgroundColor: foreground }]} />
       <Icon icon={TONE_ICONS[tone]} color={foreground} />
       <View style={styles.body}>
@@ -55,7 +74,6 @@ function renderToast({ isVisible, props }) {
 
 const TOAST_CONFIG = { card: renderToast };
 
-/** Shows toasts above the tab bar and any Footer, so that they hide no fixed control. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
@@ -65,7 +83,7 @@ export function ToastHost() {
       swipeable={false}
       position="bottom"
       animationConfig={ANIMATION}
-      bottomOffset={insets.bottom + sizes.tabBar + FOOTER_CLEARANCE}
+      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
       keyboardOffset={FOOTER_CLEARANCE}
     />
   );
@@ -100,6 +118,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
+  raised: { marginBottom: sizes.tabBar },
   strip: { width: spacing.xs, alignSelf: 'stretch', borderRadius: radii.pill },
   body: { flex: 1, paddingVertical: spacing.sm },
 });

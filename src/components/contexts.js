@@ -9,6 +9,9 @@ export const BrandBarSlotContext = createContext(null);
 /** True for screens above a tab bar, which covers the bottom safe area itself. */
 export const TabBarContext = createContext(false);
 
+/** True for the content that is showing above the tab bar now. */
+export const ActiveTabContext = createContext(false);
+
 /** True inside a modal while a layer in its `overlay` is open. */
 export const ModalCoveredContext = createContext(false);
 

@@ -46,6 +46,7 @@ export { Toolbar } from './Toolbar.js';
 export { UnsentMark } from './UnsentMark.js';
 export { Wordmark } from './Wordmark.js';
 export {
+  ActiveTabContext,
   DemoContext,
   BrandBarSlotContext,
   TabBarContext,

@@ -1,8 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import {
+  ActiveTabContext,
   BrandBarSlotContext,
   ListStatusContext,
   TabBarContext,
@@ -36,11 +41,23 @@ function renderTabBar(props) {
   return <TabBar {...props} />;
 }
 
+function ActiveTabProvider({ children }) {
+  return <ActiveTabContext value={useIsFocused()}>{children}</ActiveTabContext>;
+}
+
+function renderTabLayout({ children }) {
+  return <ActiveTabProvider>{children}</ActiveTabProvider>;
+}
+
 function TabNavigator() {
   const { role } = useCurrentUser();
   return (
     <TabBarContext value={true}>
-      <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      <Tab.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={renderTabLayout}
+        tabBar={renderTabBar}
+      >
         {filterRoutesByRole(TAB_ROUTES, role).map(({ name, component }) => (
           <Tab.Screen key={name} name={name} component={component} />
         ))}
