@@ -1,5 +1,7 @@
+import { queryByIds } from '@brimful/rules';
 import { listReadableTables } from '@brimful/rules';
 import { countRows, fetchPage } from '../db/fetchPage.js';
+import { fetchCompanyRows } from '../db/fetchRows.js';
 import { runSnapshotRead } from '../db/transaction.js';
 import { encodeCursor } from '../http/cursors.js';
 import { PullPage } from './PullPage.js';
@@ -91,10 +93,18 @@ function formatResponse({ page, cursor, head, reload }) {
   };
 }
 
-async function readPage(client, { user, company }, requestCursor) {
-  const head = await fetchHead(client, company.id, requestCursor);
+async function readPage(client, session, requestCursor) {
+  const { company } = session;
+  // The role chooses the tables, so it is read from the same snapshot as they are.
+  const [head, [[user]]] = await Promise.all([
+    fetchHead(client, company.id, requestCursor),
+    fetchCompanyRows(client, company.id, [
+      queryByIds('users', session.user.id),
+    ]),
+  ]);
   const context = { client, user, company, head };
-  const reload = head.isCursorKnown ? null : await startScan(context, 0);
+  const isCursorUsable = head.isCursorKnown && requestCursor.role === user.role;
+  const reload = isCursorUsable ? null : await startScan(context, 0);
   const page = new PullPage();
   let cursor = reload?.cursor ?? requestCursor;
   while (!isCaughtUp(cursor, head) && !page.isFull()) {
