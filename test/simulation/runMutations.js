@@ -7,7 +7,7 @@ import { MUTATIONS, readEditedSource } from './mutations.js';
 import { startSimulationWorker } from './startSimulationWorker.js';
 
 const COPIED_PATHS = ['package.json', 'dev', 'server', 'src', 'test'];
-const MAX_SEED = 10;
+const MAX_SEED = 40;
 const OVERRIDES = { isConcurrent: true, maxSavesPerStep: 8 };
 
 async function copySource(directory, edits) {
