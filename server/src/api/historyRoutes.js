@@ -47,8 +47,9 @@ async function readHistory(pool, feed, { session, params, query: options }) {
     query.where[filterField] = options[filterField];
   }
   if (search) {
+    // A searchField is stored in upper case.
     query.buildConditions = parameters => [
-      `strpos(upper(${toSqlName(searchField)}), ${parameters.add(search.toUpperCase(), 'text')}) > 0`,
+      `strpos(${toSqlName(searchField)}, ${parameters.add(search.toUpperCase(), 'text')}) > 0`,
     ];
   }
   return fetchListPage(pool, company.id, query, {
