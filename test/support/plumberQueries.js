@@ -77,6 +77,8 @@ ISO-22 | 22mm iso | isovalve 22
 CEM-250 | solvent glue | solvent weld cement
 FLP-15 | filling loop | fill loop
 CMB-30 | 30kw combi | combi 30 kw
+BIB-12 | bibcock
+TMV-15 | thermostatic mixer 15
 `;
 
 export const PLUMBER_QUERIES = QUERY_TABLE.trim()

@@ -44,6 +44,7 @@ float valve, ballcock
 fill valve, inlet valve
 thermostatic radiator valve, thermostatic rad valve, trv
 thermostatic mixing valve, blending valve, tmv
+thermostatic mixer > thermostatic mixing
 pressure reducing valve, prv
 pressure relief valve, safety valve, prv
 automatic air vent, auto air vent, bottle vent, aav
@@ -78,7 +79,7 @@ u bend > trap
 32mm waste, 1 1/4 waste
 40mm waste, 1 1/2 waste
 110mm soil, 4in soil
-bib tap, hose union tap, outside tap, garden tap, outdoor tap
+bib tap, bib cock, hose union tap, outside tap, garden tap, outdoor tap
 washing machine, wm
 washing machine valve, washing machine tap, appliance valve
 wc, toilet, loo
