@@ -40,6 +40,11 @@ div:has(> div > div > div > [role='tabpanel']) {
   overflow: clip;
 }
 
+/* A phone marks focus with the caret alone. Fields with their own outline keep it. */
+:where(#app, [role='dialog']) :where(input, div[tabindex]:not([role])) {
+  outline-style: none;
+}
+
 @media (width >= 900px) {
   html {
     --available-height: calc(100dvh - var(--camera-controls-height));
