@@ -10,11 +10,7 @@ export * from './commands/runChange.js';
 export * from './counts/countSheet.js';
 export { canDiscardTake } from './counts/stockTakes.js';
 export * from './quantities.js';
-export {
-  MAX_REQUEST_NOTE_LENGTH,
-  REQUEST_TRANSITIONS,
-  canEditRequest,
-} from './requests/requests.js';
+export { REQUEST_TRANSITIONS, canEditRequest } from './requests/requests.js';
 export * from './roles.js';
 export * from './rows/RowOverlay.js';
 export * from './rows/RowStore.js';
@@ -32,12 +28,12 @@ export {
 } from './stock/reorders.js';
 export * from './time.js';
 export * from './tools/dueDates.js';
+export * from './tools/newTool.js';
 export {
   canBookToolOut,
   canHoldTools,
   canReturnTool,
 } from './tools/toolActions.js';
-export { MAX_TOOL_NOTE_LENGTH } from './tools/updateTool.js';
 export * from './units.js';
 export { canCorrectEvent } from './vans/correctVanEvent.js';
 export { getCurrentVan } from './vans/fleet.js';

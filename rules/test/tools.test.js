@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { randomUUID } from 'node:crypto';
-import { getDueStatus } from '../src/index.js';
+import { NEW_TOOL_FIELDS, getDueStatus } from '../src/index.js';
 import { TestFirm } from './support/TestFirm.js';
 
 let firm;
@@ -12,13 +12,7 @@ beforeEach(async () => {
   tool = firm.addRow('tools', {
     name: 'Drill',
     assetTag: 'T-001',
-    status: 'available',
-    holderId: null,
-    loanId: null,
-    fault: null,
-    attentionNote: null,
-    dueDate: null,
-    active: true,
+    ...NEW_TOOL_FIELDS,
   });
   loan = await bookOut(firm.engineer);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { RowStore, applyDiff } from '@brimful/rules';
+import { NEW_TOOL_FIELDS, RowStore, applyDiff } from '@brimful/rules';
 import {
   selectHandoverRecipients,
   selectToolsByStatus,
@@ -15,12 +15,7 @@ function createTool(name, fields) {
     id: name,
     name,
     assetTag: name,
-    status: 'available',
-    holderId: null,
-    fault: null,
-    attentionNote: null,
-    dueDate: null,
-    active: true,
+    ...NEW_TOOL_FIELDS,
     ...fields,
   };
 }

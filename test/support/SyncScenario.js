@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getLevelQuantity } from '@brimful/rules';
+import { NEW_TOOL_FIELDS, getLevelQuantity } from '@brimful/rules';
 import { TestFirm, toMondayTime } from '../../rules/test/support/TestFirm.js';
 import { FakeClock } from './FakeClock.js';
 import { InMemoryServer } from './InMemoryServer.js';
@@ -16,13 +16,7 @@ export class SyncScenario {
   tool = this.firm.addRow('tools', {
     name: 'Combi Drill',
     assetTag: 'T-001',
-    status: 'available',
-    holderId: null,
-    loanId: null,
-    fault: null,
-    attentionNote: null,
-    dueDate: null,
-    active: true,
+    ...NEW_TOOL_FIELDS,
   });
 
   constructor({ boxQuantity = 6, extraItemCount = 0, pageSize } = {}) {

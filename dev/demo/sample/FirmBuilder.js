@@ -8,7 +8,7 @@ export const SAMPLE_COMPANY = {
   timeZone: TIME_ZONE,
 };
 
-export const HISTORY_WORKDAY_COUNT = 10;
+const HISTORY_WORKDAY_COUNT = 10;
 
 const RANDOM_SEED = 1974;
 

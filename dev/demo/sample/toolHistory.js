@@ -1,3 +1,5 @@
+import { NEW_TOOL_FIELDS } from '@brimful/rules';
+
 // `dueInDays` is the next test or calibration, counted from today.
 const TOOLS = {
   'WR-101': { name: 'SDS Hammer Drill' },
@@ -23,13 +25,8 @@ function addTools(builder) {
     builder.addRow('tools', {
       name,
       assetTag,
-      status: 'available',
-      holderId: null,
-      loanId: null,
-      fault: null,
-      attentionNote: null,
+      ...NEW_TOOL_FIELDS,
       dueDate: dueInDays ? builder.calendar.getDate(dueInDays) : null,
-      active: true,
     });
   }
 }

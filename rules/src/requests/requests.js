@@ -24,7 +24,7 @@ import { AREA_ROLES } from '../roles.js';
 import { queryByIds } from '../rows/queries.js';
 import { getLaterTime } from '../time.js';
 
-export const MAX_REQUEST_NOTE_LENGTH = 500;
+const MAX_REQUEST_NOTE_LENGTH = 500;
 
 /** Each status, and the statuses that a manager can move it to. */
 export const REQUEST_TRANSITIONS = {

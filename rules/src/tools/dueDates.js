@@ -1,6 +1,6 @@
 import { DAY_MS } from '../time.js';
 
-export const DUE_SOON_DAYS = 30;
+const DUE_SOON_DAYS = 30;
 
 /** Returns 'overdue', 'due_soon' or null for a tool's test or calibration. */
 export function getDueStatus({ dueDate }, today) {

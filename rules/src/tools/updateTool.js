@@ -23,7 +23,7 @@ import {
 } from './toolHistory.js';
 
 const MIN_FAULT_LENGTH = 5;
-export const MAX_TOOL_NOTE_LENGTH = 200;
+const MAX_TOOL_NOTE_LENGTH = 200;
 
 const ACTIONS = {
   book_in: { label: 'Book in', applyAction: bookToolIn },

@@ -32,7 +32,7 @@ export function getReceivingEventId(eventId) {
 }
 
 /** Returns where an event's stock left and arrived. Null is outside the firm. */
-export function getEventRoute({ kind, vanId, fromLocationId, toLocationId }) {
+function getEventRoute({ kind, vanId, fromLocationId, toLocationId }) {
   return kind === 'load'
     ? { originId: fromLocationId, destinationId: vanId }
     : { originId: vanId, destinationId: toLocationId };

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, RowStore, changeLevel, setFullQuantity } from '@brimful/rules';
+import {
+  NEW_TOOL_FIELDS,
+  DAY_MS,
+  RowStore,
+  changeLevel,
+  setFullQuantity,
+} from '@brimful/rules';
 import { createCompany } from '../../src/companies.js';
 import { runCompanyWrite } from '../../src/db/companyWrite.js';
 
@@ -33,12 +39,7 @@ function addTool(rows, name, assetTag) {
   return addRow(rows, 'tools', {
     name,
     assetTag,
-    status: 'available',
-    holderId: null,
-    loanId: null,
-    fault: null,
-    attentionNote: null,
-    dueDate: null,
+    ...NEW_TOOL_FIELDS,
   });
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { NEW_TOOL_FIELDS } from '@brimful/rules';
 import { createDateParser } from '../../files/dates.js';
 import { createCodeParser, createTextParser } from '../../files/values.js';
 import {
@@ -89,13 +90,7 @@ function createTool(record, { toolsByUnpaddedTag, report }) {
   return {
     id: randomUUID(),
     assetTag,
-    status: 'available',
-    holderId: null,
-    loanId: null,
-    fault: null,
-    attentionNote: null,
-    dueDate: null,
-    active: true,
+    ...NEW_TOOL_FIELDS,
   };
 }
 
