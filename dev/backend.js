@@ -44,14 +44,14 @@ export async function startDevBackend({
   server.closeAllConnections();
   server.on('request', app.routing);
 
-  async function stop() {
+  async function stopBackend() {
     server.close();
     server.closeAllConnections();
     await app.close();
     await mailbox.stop();
     await pool.end();
   }
-  return { url, pool, mailbox, stop };
+  return { url, pool, mailbox, stop: stopBackend };
 }
 
 function createPreviewClient(previewOrigins) {

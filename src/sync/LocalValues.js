@@ -21,7 +21,7 @@ export class LocalValues {
     );
   }
 
-  async load() {
+  async loadFromStorage() {
     const storageKeys = await this.storage.listKeys(this.prefix);
     const texts = await this.storage.getMany(storageKeys);
     const entries = storageKeys.map((storageKey, index) => [

@@ -15,7 +15,7 @@ export class ServerClock {
     this.applyReading({ offsetMs: 0, pulledAtMs: 0 });
   }
 
-  async load() {
+  async loadFromStorage() {
     const [text] = await this.storage.getMany([STORAGE_KEY]);
     this.applyReading(decodeRecord(text, readingSchema) ?? this.reading);
   }

@@ -70,12 +70,12 @@ export class Workspace {
     this.view = this.replayChanges([]);
   }
 
-  async load() {
-    await this.queue.load();
-    await this.serverClock.load();
-    await this.drafts.load();
-    await this.preferences.load();
-    await this.cache.load();
+  async loadFromStorage() {
+    await this.queue.loadFromStorage();
+    await this.serverClock.loadFromStorage();
+    await this.drafts.loadFromStorage();
+    await this.preferences.loadFromStorage();
+    await this.cache.loadFromStorage();
     if (!this.hasSessionRows()) {
       this.cache.markDamaged();
     }

@@ -70,7 +70,7 @@ export function createSyncEngine({
       return;
     }
     try {
-      await workspace.load();
+      await workspace.loadFromStorage();
     } catch (error) {
       if (!(error instanceof StorageError)) {
         throw error;

@@ -82,7 +82,7 @@ async function openCache(storage) {
     storage,
     onDamage: () => assert.fail('The cache reported damage'),
   });
-  await cache.load();
+  await cache.loadFromStorage();
   return cache;
 }
 

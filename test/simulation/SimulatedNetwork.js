@@ -11,7 +11,7 @@ const sendOverHttp = axios.getAdapter('http');
  * A phone is identified by its `serverUrl`.
  */
 export class SimulatedNetwork {
-  /** `{ config, dueAtMs, phone?, settle? }`. Nothing awaits a copy's response. */
+  /** `{ config, dueAtMs, phone?, settleRequest? }`. Nothing awaits a copy's response. */
   heldRequests = [];
   /** `{ phone, dueAtMs, deliver }` */
   heldResponses = [];
@@ -26,13 +26,13 @@ export class SimulatedNetwork {
     const { session } = phone;
     const isProcessAlive = () => phone.session === session && !phone.isKilled;
     return new Promise((resolve, reject) => {
-      function settle({ response, error }) {
+      function settleRequest({ response, error }) {
         if (isProcessAlive()) {
           return error ? reject(error) : resolve(response);
         }
       }
       if (isProcessAlive()) {
-        this.heldRequests.push({ config, dueAtMs: 0, phone, settle });
+        this.heldRequests.push({ config, dueAtMs: 0, phone, settleRequest });
       }
     });
   }
@@ -86,15 +86,15 @@ export class SimulatedNetwork {
     return results;
   }
 
-  returnOutcome({ phone, settle }, outcome) {
+  returnOutcome({ phone, settleRequest }, outcome) {
     if (outcome.delayMs) {
       this.heldResponses.push({
         phone,
         dueAtMs: this.clock.nowMs + outcome.delayMs,
-        deliver: () => settle(outcome),
+        deliver: () => settleRequest(outcome),
       });
     } else {
-      settle?.(outcome);
+      settleRequest?.(outcome);
     }
   }
 

@@ -10,7 +10,7 @@ import { compareTimes } from '../time.js';
  * sum to what the level was at T. So the level at any past time follows from
  * the current level and the later movements alone.
  *
- * A step is one thing that happened: the movements that share a sourceId, which
+ * A step is one event or count: the movements that share a sourceId, which
  * are the original entry, its corrections and its balancing.
  */
 

@@ -188,15 +188,15 @@ test('the cursor goes back only with rewind', async () => {
 async function runDeskSteps(steps) {
   const desk = { quantity: 50, trueQuantity: 50 };
   const actions = {
-    sell(qty) {
+    recordSale(qty) {
       desk.quantity -= qty;
       desk.trueQuantity -= qty;
     },
-    load(qty, at) {
+    recordLoad(qty, at) {
       desk.trueQuantity -= qty;
       return firm.loadFromShop(qty, { at });
     },
-    loadOffline: qty => actions.load(qty, AN_HOUR_AGO),
+    recordOfflineLoad: qty => actions.recordLoad(qty, AN_HOUR_AGO),
     async postMovements() {
       const rows = await firm.exportColumns(
         'movements',
@@ -221,9 +221,9 @@ async function runDeskSteps(steps) {
 
 test('after any order of sales, loads, posting and imports, the level is the true one', async () => {
   const action = fc.constantFrom(
-    'sell',
-    'load',
-    'loadOffline',
+    'recordSale',
+    'recordLoad',
+    'recordOfflineLoad',
     'postMovements',
     'sendLevels',
   );

@@ -115,7 +115,7 @@ test('deactivating a user lists the tools that they hold', async () => {
   );
 });
 
-test('a new key is the only thing on standard output', async () => {
+test('standard output holds only the new key', async () => {
   const key = runForCompany('key', 'create').stdout.trim();
   assert.equal(await findCompanyIdByKey(database.pool, key), firm.company.id);
 });

@@ -25,11 +25,11 @@ export async function startTestServer({ database, ...options } = {}) {
   await app.ready();
   server.on('request', app.routing);
 
-  async function stop() {
+  async function stopServer() {
     server.close();
     server.closeAllConnections();
     await app.close();
     await drop();
   }
-  return { url, pool, databaseUrl, sentMail, stop };
+  return { url, pool, databaseUrl, sentMail, stop: stopServer };
 }

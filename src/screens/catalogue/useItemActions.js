@@ -1,7 +1,7 @@
 import { canAccessArea, getLevelQuantity } from '@brimful/rules';
 import { useCurrentUser, useCurrentVan, useRows } from '../../store/index.js';
 
-/** Returns `{ label, route, params }` for each thing that the user can do with `item`. */
+/** Returns `{ label, route, params }` for each action that the user can take on `item`. */
 export function useItemActions(item, packSize = 1) {
   const { role } = useCurrentUser();
   const van = useCurrentVan();

@@ -113,7 +113,7 @@ export class RowCache {
     }
   }
 
-  async load() {
+  async loadFromStorage() {
     try {
       const [text] = await this.storage.getMany([MANIFEST_KEY]);
       const manifest = decodeRecord(text, manifestSchema);

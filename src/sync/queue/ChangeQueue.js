@@ -22,7 +22,7 @@ export class ChangeQueue {
   }
 
   /** Rejects if storage cannot be read: that is never an empty queue. */
-  async load() {
+  async loadFromStorage() {
     const keys = await this.storage.listKeys(QUEUE_PREFIX);
     const texts = await this.storage.getMany(keys);
     const changes = keys

@@ -78,7 +78,7 @@ export function findMatches(index, text) {
 
 /**
  * Omits the one word that leaves the most specific match. It keeps every size,
- * and the last word, which usually says what the thing is.
+ * and the last word, which is usually the head noun.
  */
 function matchNamesOmittingWord(names, clauses, tokens) {
   const words = tokens.filter(token => !isSize(token));

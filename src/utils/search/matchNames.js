@@ -1,6 +1,6 @@
 import { toSizeSequence } from './NameIndex.js';
 
-// A name's last word usually says what the thing is: a radiator valve is a valve.
+// A name's last word is usually its head noun: a radiator valve is a valve.
 const LAST_WORD_UNMATCHED_PENALTY = 4;
 const SIZES_OUT_OF_ORDER_PENALTY = 6;
 

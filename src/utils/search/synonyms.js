@@ -1,6 +1,6 @@
 import { parseTokens, toTerm } from './tokens.js';
 
-// Each line lists phrases that the trade uses for one thing. The phrases before
+// Each line lists phrases that are synonyms in the trade. The phrases before
 // a > find those after it, but not the other way round.
 const SYNONYM_TABLE = `
 90, 90° > elbow, bend, knuckle, elb

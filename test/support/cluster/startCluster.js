@@ -66,7 +66,7 @@ export async function startCluster() {
     );
   }
 
-  async function stop() {
+  async function stopCluster() {
     await Promise.all(servers.map(server => server.kill()));
     smtpProxy.stop();
     await mailbox.stop();
@@ -81,6 +81,6 @@ export async function startCluster() {
     getNextUrl,
     interruptWrite,
     terminateConnections,
-    stop,
+    stop: stopCluster,
   };
 }
