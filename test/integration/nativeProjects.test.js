@@ -146,6 +146,14 @@ describe('the Android project', () => {
 });
 
 describe('the iOS project', () => {
+  test('has its pods installed before npm run ios builds it', () => {
+    assert.deepEqual(packageJson.scripts.preios.split(' && '), [
+      'bundle install',
+      'cd ios',
+      'bundle exec pod install',
+    ]);
+  });
+
   test('starts the component that index.js registers', () => {
     const source = readProjectFile('ios/Brimful/SceneDelegate.swift');
     assert.ok(source.includes(`withModuleName: "${appName}"`));
