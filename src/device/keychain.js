@@ -1,4 +1,4 @@
-import { createSerialQueue } from './serialQueue.js';
+import { createMutex } from '../utils/concurrency.js';
 
 /** Uninstalling deletes storage but not iOS keychain items; this key detects that. */
 const INSTALL_MARKER_KEY = 'device/installed';
@@ -49,7 +49,7 @@ function createItemOptions({ ACCESSIBLE, ACCESS_CONTROL, STORAGE_TYPE }) {
  */
 export function createKeychain({ library, storage }) {
   const { ungatedItem, gatedItem } = createItemOptions(library);
-  const enqueue = createSerialQueue();
+  const runExclusive = createMutex();
   /** `{ item, tokens }` from the last load or save; null when signed out or locked. */
   let session = null;
 
@@ -152,12 +152,12 @@ export function createKeychain({ library, storage }) {
     getBiometry,
     /** Whether tokens have been loaded or saved since launch, and not cleared. */
     hasSession: () => session !== null,
-    getState: () => enqueue(getState),
-    loadTokens: () => enqueue(loadTokens).catch(describeFailure),
-    saveTokens: tokens => enqueue(() => saveTokens(tokens)),
-    rotateTokens: tokens => enqueue(() => rotateTokens(tokens)),
-    enableGate: () => enqueue(enableGate).catch(describeFailure),
-    disableGate: () => enqueue(() => saveTokens(session.tokens)),
-    clearTokens: () => enqueue(clearTokens),
+    getState: () => runExclusive(getState),
+    loadTokens: () => runExclusive(loadTokens).catch(describeFailure),
+    saveTokens: tokens => runExclusive(() => saveTokens(tokens)),
+    rotateTokens: tokens => runExclusive(() => rotateTokens(tokens)),
+    enableGate: () => runExclusive(enableGate).catch(describeFailure),
+    disableGate: () => runExclusive(() => saveTokens(session.tokens)),
+    clearTokens: () => runExclusive(clearTokens),
   };
 }

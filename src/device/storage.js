@@ -1,4 +1,4 @@
-import { createSerialQueue } from './serialQueue.js';
+import { createMutex } from '../utils/concurrency.js';
 
 const DATABASE_NAME = 'brimful';
 
@@ -8,12 +8,12 @@ const DATABASE_NAME = 'brimful';
  */
 export function createStorage(asyncStorage) {
   const database = asyncStorage.createAsyncStorage(DATABASE_NAME);
-  const enqueue = createSerialQueue();
+  const runExclusive = createMutex();
 
   return {
-    getMany: keys => enqueue(() => database.getMany(keys)),
-    setMany: entries => enqueue(() => database.setMany(entries)),
-    removeMany: keys => enqueue(() => database.removeMany(keys)),
-    getAllKeys: () => enqueue(() => database.getAllKeys()),
+    getMany: keys => runExclusive(() => database.getMany(keys)),
+    setMany: entries => runExclusive(() => database.setMany(entries)),
+    removeMany: keys => runExclusive(() => database.removeMany(keys)),
+    getAllKeys: () => runExclusive(() => database.getAllKeys()),
   };
 }

@@ -1,9 +1,7 @@
-import { getLocalDate } from '@brimful/rules';
+import { MINUTE_MS, getLocalDate } from '@brimful/rules';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useEngine } from './WorkspaceProvider.js';
 import { useCompany } from './useRows.js';
-
-const MINUTE_MS = 60_000;
 
 /** Calls `listener` each minute, on resume, and when a pull may have moved the clock. */
 function subscribeToTime(engine, listener) {

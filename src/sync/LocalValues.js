@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { coalesceRuns } from './concurrency.js';
+import { coalesceRuns } from '../utils/concurrency.js';
 import { decodeRecord, encodeRecord } from './userStorage.js';
 
 const recordSchema = z.object({ value: z.unknown() });

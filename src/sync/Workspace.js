@@ -4,7 +4,7 @@ import { LocalValues } from './LocalValues.js';
 import { Replay } from './Replay.js';
 import { ServerClock } from './ServerClock.js';
 import { RowCache } from './cache/RowCache.js';
-import { createMutex } from './concurrency.js';
+import { createMutex } from '../utils/concurrency.js';
 import { ChangeQueue } from './queue/ChangeQueue.js';
 import { isReplayed, isUnsent } from './queue/queuedChange.js';
 

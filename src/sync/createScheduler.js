@@ -1,4 +1,4 @@
-import { coalesceRuns } from './concurrency.js';
+import { coalesceRuns } from '../utils/concurrency.js';
 import { createPuller } from './createPuller.js';
 import { createSender } from './createSender.js';
 import { MAX_RETRY_DELAY_MS } from './queue/retryPolicy.js';

@@ -1,5 +1,5 @@
 import { ApiError } from '../api/ApiError.js';
-import { coalesceRuns } from './concurrency.js';
+import { coalesceRuns } from '../utils/concurrency.js';
 import { isUnsent, markRefused, toChange } from './queue/queuedChange.js';
 import {
   hasBackoffElapsed,

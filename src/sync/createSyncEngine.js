@@ -9,7 +9,7 @@ import {
 } from './queue/removeChanges.js';
 import { createChangeSaver } from './queue/saveChanges.js';
 import { systemClock } from './systemClock.js';
-import { StorageError, createUserStorage, wipeCache } from './userStorage.js';
+import { StorageError, createUserStorage } from './userStorage.js';
 
 /**
  * Keeps one user's rows and queue in step with a server. docs/sync.md describes
@@ -114,11 +114,6 @@ export function createSyncEngine({
 
     /** Resolves once the engine can no longer write to storage. */
     stop: stopEngine,
-
-    async signOut() {
-      await stopEngine();
-      await wipeCache({ storage, serverUrl, userId });
-    },
 
     /** Sends and pulls now. After a storage error, it reads storage again. */
     async refresh() {

@@ -1,7 +1,5 @@
 import { DAY_MS, getLocalDate } from '@brimful/rules';
-import { formatCount } from './formatText.js';
 
-const MINUTE_MS = 60 * 1000;
 // Intl's short names and punctuation differ between iOS and Android versions.
 const WEEKDAY_NAMES = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(
@@ -63,19 +61,4 @@ export function formatDateTime(time, timeZone, now = Date.now()) {
     getLocalDate(now, timeZone),
   );
   return `${day} ${formatClockTime(time, timeZone)}`;
-}
-
-/** Formats the age of `time` as "just now", "5 min ago" or "2 days ago". */
-export function formatTimeAgo(time, now = Date.now()) {
-  const minuteCount = Math.floor((new Date(now) - new Date(time)) / MINUTE_MS);
-  if (minuteCount < 1) {
-    return 'just now';
-  }
-  if (minuteCount < 60) {
-    return `${minuteCount} min ago`;
-  }
-  const hourCount = Math.floor(minuteCount / 60);
-  return hourCount < 24
-    ? `${formatCount(hourCount, 'hour')} ago`
-    : `${formatCount(Math.floor(hourCount / 24), 'day')} ago`;
 }

@@ -12,7 +12,7 @@ async function signOutWithThreeChanges() {
     scenario.buildUse(1),
   );
   await phone.engine.drafts.setValue('load', { qty: 5 });
-  await phone.engine.signOut();
+  await phone.stopAndWipeCache();
   return { scenario, phone };
 }
 
@@ -85,7 +85,7 @@ test('a pull that arrives after sign-out stores nothing', async () => {
   const phone = scenario.createPhone();
   const releasePull = phone.api.deferResponse('pullChanges');
   await phone.launchApp();
-  await phone.engine.signOut();
+  await phone.stopAndWipeCache();
   releasePull();
   await flushPromises();
   assert.equal(phone.storedValues.size, 0);

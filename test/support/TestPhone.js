@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createMemoryStorage } from '../../dev/demo/createMemoryStorage.js';
 import { createSyncEngine } from '../../src/sync/createSyncEngine.js';
+import { wipeCache } from '../../src/sync/userStorage.js';
 import { flushPromises } from './FakeClock.js';
 
 /** Runs the real sync engine on a storage, network and clock that a test controls. */
@@ -76,6 +77,13 @@ export class TestPhone {
     );
     await this.engine.start();
     await flushPromises();
+  }
+
+  /** The engine and storage steps of the session store's sign-out. */
+  async stopAndWipeCache() {
+    const { serverUrl, userId } = this;
+    await this.engine.stop();
+    await wipeCache({ storage: this.createStorage(), serverUrl, userId });
   }
 
   async setConnected(isConnected) {

@@ -1,8 +1,7 @@
-import { DAY_MS, getLocalDate } from '@brimful/rules';
+import { DAY_MS, MINUTE_MS, getLocalDate } from '@brimful/rules';
 
 export const TIME_ZONE = 'Europe/London';
 
-const MINUTE_MS = 60 * 1000;
 const HOUR_MS = 60 * MINUTE_MS;
 const WEEKEND_DAYS = [0, 6];
 

@@ -1,6 +1,6 @@
 import { parseTypedQuantity } from '@brimful/rules';
 import { createStore } from 'zustand/vanilla';
-import { createMutex } from '../../sync/concurrency.js';
+import { createMutex } from '../../utils/concurrency.js';
 import { findOwnCount, findShownCount } from '../selectors/counts.js';
 import {
   createEdit,

@@ -1,4 +1,4 @@
-function compareText(first, second) {
+function compareCodeUnits(first, second) {
   if (first === second) {
     return 0;
   }
@@ -17,8 +17,8 @@ export function selectBest(
   const comparePositions = (a, b) =>
     ranks[a] - ranks[b] ||
     records[a].name.length - records[b].name.length ||
-    compareText(records[a].name, records[b].name) ||
-    compareText(records[a].id, records[b].id);
+    compareCodeUnits(records[a].name, records[b].name) ||
+    compareCodeUnits(records[a].id, records[b].id);
 
   let best = [];
   let cutoffPosition;
